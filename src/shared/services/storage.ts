@@ -1,0 +1,8 @@
+/** Every method rejects when the underlying storage fails. */
+export interface KeyValueStorage {
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  clear(): Promise<void>;
+}
