@@ -1,0 +1,3 @@
+import type { FakeUpstream } from './types';
+
+export const weatherUpstreams: FakeUpstream[] = [];

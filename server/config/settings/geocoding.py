@@ -1,0 +1,12 @@
+from config.settings.environment import env, read_country_codes
+
+PHOTON_URL: str = env.str("PHOTON_URL", default="")
+# Photon answers 400 to a language that its index was not imported with.
+PHOTON_LANGUAGES: list[str] = env.list("PHOTON_LANGUAGES", default=["en", "de", "fr"])
+NOMINATIM_URL: str = env.str("NOMINATIM_URL", default="")
+GEOCODING_BLOCKED_COUNTRIES = read_country_codes("GEOCODING_BLOCKED_COUNTRIES")
+
+# All street-level sources share this time, which leaves the gazetteer 1 s of the route's 6 s.
+GEOCODING_UPSTREAM_TIMEOUT_SECONDS = 5.0
+
+GEOCODING_THROTTLE_RATES = {"geocode": "120/min"}
