@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundGeolocation, { AuthorizationStatus } from 'react-native-background-geolocation';
 
 import { createBackgroundTracker } from './backgroundTracker';
@@ -50,6 +51,7 @@ function setUp({
     onLocation: jest.fn(),
     onGeofence: jest.fn(),
     onHeartbeat: jest.fn(),
+    registerHeadlessTask: jest.fn(),
   });
   const subscribe = jest.fn();
   const tracker = createBackgroundTracker({ subscribe });
@@ -100,9 +102,20 @@ describe('configuration', () => {
     expect(native.setConfig.mock.lastCall[0]).toMatchObject({
       activity: { disableStopDetection: false },
       app: { heartbeatInterval: 900 },
-      geolocation: { locationUpdateInterval: 900_000, distanceFilter: 0 },
     });
     expect(native.changePace).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['android', { locationUpdateInterval: 900_000, distanceFilter: 0 }],
+    ['ios', { desiredAccuracy: 100, distanceFilter: 100 }],
+  ])('samples sparsely while moving in periodic mode on %s', async (platform, expected) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const { native, tracker } = setUp();
+
+    await tracker.start(DEVICE_LOG);
+
+    expect(native.setConfig.mock.lastCall[0].geolocation).toMatchObject(expected);
   });
 
   it('starts continuous mode before a first fix is available', async () => {
