@@ -3,7 +3,7 @@ export type FakeResponse = { status?: number; contentType?: string; body: unknow
 /** A fake of one service that the Django server calls. It is served under `/<name>`. */
 export type FakeUpstream = {
   name: string;
-  /** Handlers by path below `/<name>`. A string body is sent as it is, any other as JSON. */
+  /** Handlers by path below `/<name>`, such as `/api`. A string body is sent as it is, any other as JSON. */
   routes: Record<string, (url: URL) => FakeResponse | Promise<FakeResponse>>;
   /** The server settings that point at this fake. `baseUrl` ends with `/<name>`. */
   getEnvironment(baseUrl: string): Record<string, string>;

@@ -1,0 +1,28 @@
+import string
+
+MIN_TEXT_LENGTH = 4
+MAX_TEXT_LENGTH = 48
+
+# Normalized text has no accents, so these hold every letter of their scripts' common languages.
+ALPHABETS = [
+    string.ascii_lowercase,
+    "абвгдежзиклмнопрстуфхцчшщъыьэюяєіјљњђћџ",
+    "αβγδεζηθικλμνξοπρστυφχψω",
+    "ابتثجحخدذرزسشصضطظعغفقكلمنهويةىپچژکگی",
+    "אבגדהוזחטיךכלםמןנסעףפץצקרשת",
+]
+
+
+def list_corrections(text: str) -> list[str]:
+    """List every string that is one deletion, transposition, substitution or insertion away."""
+    if not MIN_TEXT_LENGTH <= len(text) <= MAX_TEXT_LENGTH:
+        return []
+    letters = " " + "".join(alphabet for alphabet in ALPHABETS if set(alphabet) & set(text))
+    corrections = set()
+    for index in range(len(text) + 1):
+        head, tail = text[:index], text[index:]
+        corrections.add(head + tail[1:])
+        corrections.add(head + tail[1:2] + tail[:1] + tail[2:])
+        corrections.update(head + letter + tail[1:] for letter in letters)
+        corrections.update(head + letter + tail for letter in letters)
+    return sorted(corrections - {text})
