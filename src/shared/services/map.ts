@@ -2,6 +2,7 @@ import type { ComponentType, Ref } from 'react';
 
 import type { Fix, LatLon } from '../types/geo';
 import type { IconName } from '../types/icon';
+import type { UnitSystem } from '../types/units';
 
 export type MapLayer = 'standard' | 'terrain' | 'satellite' | 'grid';
 
@@ -31,11 +32,15 @@ export type MapMarker = MapMarkerAppearance & {
   color?: string;
   /** Text drawn beside the marker. */
   caption?: string;
+  /** Defaults to `right`. */
+  captionSide?: 'left' | 'right' | 'top';
   isGlowing?: boolean;
   accessibilityLabel?: string;
   onPress?(): void;
   /** Makes the marker draggable. */
   onDragEnd?(position: LatLon): void;
+  /** Called repeatedly while a draggable marker moves. */
+  onDrag?(position: LatLon): void;
 };
 
 export type MapLine = {
@@ -70,6 +75,8 @@ export type MapViewProps = {
   ref?: Ref<MapHandle>;
   initialCamera: MapCamera;
   layer: MapLayer;
+  /** The units of the scale bar. Defaults to metric. */
+  units?: UnitSystem;
   /** The area covered by controls and sheets. The scale bar and the provider's logo stay inside it. */
   padding?: Partial<MapPadding>;
   position?: MapPosition | null;

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { colors, spacing } from '../constants/theme';
+import type { MapCamera } from '../services/map';
+import type { UnitSystem } from '../types/units';
+import { computeScale } from './geometry/scale';
+
+type Props = {
+  camera: MapCamera;
+  units?: UnitSystem;
+  /** The covered distances from the map's edges. */
+  inset: { left: number; bottom: number };
+};
+
+export function ScaleBar({ camera, units = 'metric', inset }: Props) {
+  const { width, label } = computeScale(camera, units);
+  return (
+    <View
+      aria-hidden
+      style={[styles.row, { left: inset.left + spacing.lg, bottom: inset.bottom + spacing.lg }]}
+    >
+      <View style={[styles.bar, { width }]} />
+      <AppText
+        variant="small"
+        allowFontScaling={false}
+        color={colors.textSecondary}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    pointerEvents: 'none',
+  },
+  bar: {
+    height: 6,
+    marginTop: 2,
+    borderWidth: 1.5,
+    borderTopWidth: 0,
+    borderColor: colors.textSecondary,
+  },
+  label: { textShadowColor: colors.background, textShadowRadius: 3 },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { toScreenPoint } from '../geometry/camera';
+import type { WorldPoint } from '../geometry/mercator';
+import type { LiveProjection } from './projection';
+
+type Props = {
+  projection: LiveProjection;
+  origin: WorldPoint;
+  /** The zoom at which the children are drawn. */
+  zoom: number;
+  width: number;
+  height: number;
+  children: ReactNode;
+};
+
+/**
+ * Moves and scales its children with the camera. Give it a new `key` when `origin` or `zoom` changes:
+ * an updated transform would reach the screen one frame after the updated children.
+ */
+export function WorldRectangle({
+  projection: { live, center },
+  origin,
+  zoom,
+  width,
+  height,
+  children,
+}: Props) {
+  const animatedStyle = useAnimatedStyle(() => {
+    const { x, y } = toScreenPoint(origin, live.value, center);
+    const scale = 2 ** (live.value.zoom - zoom);
+    return {
+      transform: [
+        { translateX: x + (width * (scale - 1)) / 2 },
+        { translateY: y + (height * (scale - 1)) / 2 },
+        { scale },
+      ],
+    };
+  });
+  return (
+    <Animated.View aria-hidden style={[styles.rectangle, { width, height }, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rectangle: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+});
