@@ -55,9 +55,25 @@ export type RootStackParamList = {
 
 export type RouteName = keyof RootStackParamList;
 
-export type ParameterlessRouteName = {
-  [Name in RouteName]: undefined extends RootStackParamList[Name] ? Name : never;
-}[RouteName];
+/** The routes that Home opens. */
+export type ToolRouteName =
+  | 'AddressFinder'
+  | 'MyLocation'
+  | 'Places'
+  | 'Speedometer'
+  | 'Compass'
+  | 'Altimeter'
+  | 'Level'
+  | 'Sensors'
+  | 'GpsTime'
+  | 'Satellites'
+  | 'Tracks'
+  | 'Trekking'
+  | 'Distance'
+  | 'Area'
+  | 'GpsAlarms'
+  | 'FindDevice'
+  | 'Weather';
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
 

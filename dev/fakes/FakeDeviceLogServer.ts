@@ -1,0 +1,3 @@
+import type { DeviceLogApi } from '../../src/shared/services/deviceLogApi';
+
+export class FakeDeviceLogServer implements DeviceLogApi {}

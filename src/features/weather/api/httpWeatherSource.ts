@@ -1,0 +1,7 @@
+import type { AxiosInstance } from 'axios';
+
+import type { WeatherSource } from '../../../shared/services/weatherSource';
+
+export function createHttpWeatherSource(_client: AxiosInstance): WeatherSource {
+  return {};
+}

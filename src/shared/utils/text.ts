@@ -1,0 +1,15 @@
+/** Folds case and accents, so that "Zürich" equals "zurich". */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** True when `text` contains every word of `query`, in any order. */
+export function matchesQuery(text: string, query: string): boolean {
+  const foldedText = foldText(text);
+  return foldText(query)
+    .split(/[\s,]+/)
+    .every(word => foldedText.includes(word));
+}

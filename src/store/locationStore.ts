@@ -1,0 +1,43 @@
+import type { PermissionStatus } from '../shared/services/permissions';
+import type { Fix } from '../shared/types/geo';
+
+export type LocationAccess = {
+  permission: PermissionStatus;
+  backgroundPermission: PermissionStatus;
+  isPrecise: boolean;
+  isLocationEnabled: boolean;
+};
+
+export type LocationState = LocationAccess & {
+  /** The latest fix. A missing speed has been computed from distance and time where that is reliable. */
+  fix: Fix | null;
+  isStale: boolean;
+};
+
+export type LocationStatus = 'denied' | 'disabled' | 'waiting' | 'stale' | 'live';
+
+export const INITIAL_LOCATION_STATE: LocationState = {
+  permission: 'requestable',
+  backgroundPermission: 'requestable',
+  isPrecise: true,
+  isLocationEnabled: true,
+  fix: null,
+  isStale: false,
+};
+
+export function selectLocationStatus(state: LocationState): LocationStatus {
+  if (state.permission !== 'granted') {
+    return 'denied';
+  }
+  if (!state.isLocationEnabled) {
+    return 'disabled';
+  }
+  if (state.fix === null) {
+    return 'waiting';
+  }
+  return state.isStale ? 'stale' : 'live';
+}
+
+export function selectLiveFix(state: LocationState): Fix | null {
+  return selectLocationStatus(state) === 'live' ? state.fix : null;
+}

@@ -1,0 +1,3 @@
+import type { WeatherSource } from '../src/shared/services/weatherSource';
+
+export class FakeWeatherSource implements WeatherSource {}
