@@ -39,18 +39,10 @@ export function AnchoredMark({
 
   return (
     <Animated.View style={[styles.mark, { width, height, zIndex }, animatedStyle]}>
-      {parts.map(({ key, box: partBox, graphic, rotationDeg = 0 }) => (
+      {parts.map(({ name, box: partBox, graphic }) => (
         <View
-          key={key}
-          style={[
-            styles.part,
-            {
-              left: anchorX - partBox.anchorX,
-              top: anchorY - partBox.anchorY,
-              transformOrigin: [partBox.anchorX, partBox.anchorY, 0],
-              transform: [{ rotate: `${rotationDeg}deg` }],
-            },
-          ]}
+          key={name}
+          style={[styles.part, { left: anchorX - partBox.anchorX, top: anchorY - partBox.anchorY }]}
         >
           {graphic}
         </View>

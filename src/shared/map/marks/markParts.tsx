@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { MapMarker, MapPosition } from '../../services/map';
-import { HEADING_CONE_BOX, HeadingCone } from './HeadingCone';
+import { HEADING_CONE_SIZE, HeadingCone } from './HeadingCone';
 import { MarkerCaption } from './MarkerCaption';
 import { MarkerGlow } from './MarkerGlow';
 import { createCenteredBox, getCaptionBox, getGlowBox, type MarkBox } from './markerLayout';
@@ -10,8 +10,8 @@ import { getPositionColor } from './shapeStyles';
 
 const POSITION_GLOW_SIZE = 68;
 
-/** A graphic that takes no touches. `key` changes whenever `graphic` does, and `rotationDeg` turns it about its anchor. */
-export type MarkPart = { key: string; box: MarkBox; graphic: ReactElement; rotationDeg?: number };
+/** A graphic that takes no touches. `appearance` changes whenever `graphic` does. */
+export type MarkPart = { name: string; appearance: string; box: MarkBox; graphic: ReactElement };
 
 /** The glow and the caption that are drawn beneath a marker's symbol. */
 export function listMarkerDecorations(marker: MapMarker): MarkPart[] {
@@ -20,14 +20,16 @@ export function listMarkerDecorations(marker: MapMarker): MarkPart[] {
   if (isGlowing) {
     const box = getGlowBox(marker);
     parts.push({
-      key: `glow ${kind} ${color}`,
+      name: 'glow',
+      appearance: `${kind} ${color}`,
       box,
       graphic: <MarkerGlow size={box.width} color={color} />,
     });
   }
   if (caption) {
     parts.push({
-      key: `caption ${kind} ${captionSide} ${caption}`,
+      name: 'caption',
+      appearance: `${kind} ${captionSide} ${caption}`,
       box: getCaptionBox(marker),
       graphic: <MarkerCaption marker={marker} />,
     });
@@ -41,21 +43,24 @@ export function listPositionParts(position: MapPosition, markers: MapMarker[]): 
   const parts: MarkPart[] = [];
   if (!position.isStale && !markers.some(marker => marker.isGlowing)) {
     parts.push({
-      key: 'glow',
+      name: 'glow',
+      appearance: color,
       box: createCenteredBox(POSITION_GLOW_SIZE),
       graphic: <MarkerGlow size={POSITION_GLOW_SIZE} />,
     });
   }
   if (!position.isStale && position.headingDeg !== null) {
+    const headingDeg = Math.round(position.headingDeg);
     parts.push({
-      key: 'cone',
-      box: HEADING_CONE_BOX,
-      graphic: <HeadingCone />,
-      rotationDeg: position.headingDeg,
+      name: 'cone',
+      appearance: String(headingDeg),
+      box: createCenteredBox(HEADING_CONE_SIZE),
+      graphic: <HeadingCone headingDeg={headingDeg} />,
     });
   }
   parts.push({
-    key: `dot ${color}`,
+    name: 'dot',
+    appearance: color,
     box: createCenteredBox(DOT_SIZE),
     graphic: <RingedDot color={color} />,
   });
