@@ -7,15 +7,18 @@ from geocoding.text import normalize_text
 from geocoding.types import Position, Precision, Result
 
 # "10 Downing Street". Elsewhere the number follows the street: "Kaivokatu 2".
-NUMBER_FIRST_COUNTRIES = frozenset(
-    ["AE", "AU", "CA", "DZ", "FR", "GB", "GG", "GH", "HK", "IE", "IM", "IN", "JE", "JM", "KE", "LK", "LU", "MA", "MC", "MT", "MY", "NG", "NZ", "PH", "PK", "PR", "SA", "SG", "SN", "TH", "TN", "US", "VN", "ZA"]
-)
+NUMBER_FIRST_COUNTRIES = {
+    "AE", "AU", "CA", "DZ", "FR", "GB", "GG", "GH", "HK", "IE", "IM", "IN", "JE", "JM", "KE",
+    "LK", "LU", "MA", "MC", "MT", "MY", "NG", "NZ", "PH", "PK", "PR", "SA", "SG", "SN", "TH",
+    "TN", "US", "VN", "ZA",
+}  # fmt: skip
 # "London SW1A 2AA". Elsewhere the postcode precedes the town: "00100 Helsinki".
-POSTCODE_LAST_COUNTRIES = frozenset(
-    ["AU", "BR", "CA", "GB", "GG", "ID", "IE", "IM", "IN", "JE", "JP", "KR", "MT", "NG", "NZ", "PK", "PR", "RU", "SG", "TH", "TW", "UA", "US", "VN", "ZA"]
-)
+POSTCODE_LAST_COUNTRIES = {
+    "AU", "BR", "CA", "GB", "GG", "ID", "IE", "IM", "IN", "JE", "JP", "KR", "MT", "NG", "NZ",
+    "PK", "PR", "RU", "SG", "TH", "TW", "UA", "US", "VN", "ZA",
+}  # fmt: skip
 # "Paris, Texas 75460": town names repeat, so an address includes the state.
-STATE_COUNTRIES = frozenset(["AU", "BR", "CA", "US"])
+STATE_COUNTRIES = {"AU", "BR", "CA", "US"}
 
 
 class FeatureKind(Enum):

@@ -1,15 +1,23 @@
 from django.db import models
 
 
-class Town(models.Model):
-    id = models.IntegerField(primary_key=True)  # The GeoNames id.
-    name = models.TextField()
+class RankingFields(models.Model):
+    """What a search filters and ranks by. Each name repeats it, so that a search needs no join."""
+
     lat = models.FloatField()
     lon = models.FloatField()
     population = models.IntegerField()
     country_code = models.TextField()
-    country_name = models.TextField()
     region_code = models.TextField()  # Such as "US.TX".
+
+    class Meta:
+        abstract = True
+
+
+class Town(RankingFields):
+    id = models.IntegerField(primary_key=True)  # The GeoNames id.
+    name = models.TextField()
+    country_name = models.TextField()
     region_name = models.TextField()
 
     class Meta:
@@ -19,7 +27,7 @@ class Town(models.Model):
         return self.name
 
 
-class TownName(models.Model):
+class TownName(RankingFields):
     """One normalized spelling of a town."""
 
     # The tables are only ever replaced together, and a constraint would double the load time.

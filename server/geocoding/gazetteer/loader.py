@@ -19,9 +19,9 @@ INTERCHANGEABLE_FIRST_WORDS = [
     {"fort", "ft"},
 ]
 
-TOWN_COLUMNS = (
-    "id, name, lat, lon, population, country_code, country_name, region_code, region_name"
-)
+RANKING_COLUMNS = "lat, lon, population, country_code, region_code"
+TOWN_COLUMNS = f"id, name, country_name, region_name, {RANKING_COLUMNS}"
+NAME_COLUMNS = f"text, town_id, is_alternate, is_prominent, {RANKING_COLUMNS}"
 
 
 def is_loaded(fingerprint: str) -> bool:
@@ -42,29 +42,34 @@ def replace_gazetteer(cities: Collection[City], fingerprint: str) -> None:
     _replace_rows(Town, TOWN_COLUMNS, town_rows)
     # Sorted rows fill the index faster, and put the names of one prefix on adjacent pages.
     name_rows = sorted(row for city in cities for row in _list_name_rows(city))
-    _replace_rows(TownName, "text, town_id, is_alternate, is_prominent", name_rows)
+    _replace_rows(TownName, NAME_COLUMNS, name_rows)
     _replace_rows(Qualifier, "text, area_code", sorted(list_qualifiers(countries, regions)))
 
 
 def _build_town_row(
     city: City, countries: dict[str, Area], regions: dict[str, Area]
 ) -> tuple[Any, ...]:
-    country_code = city["countrycode"]
-    region_code = f"{country_code}.{city['admin1code']}"
+    region = regions.get(_get_region_code(city))
     return (
         city["geonameid"],
         city["name"],
-        city["latitude"],
-        city["longitude"],
-        city["population"],
-        country_code,
-        countries[country_code].name,
-        region_code,
-        regions[region_code].name if region_code in regions else "",
+        countries[city["countrycode"]].name,
+        region.name if region else "",
+        *_get_ranking_values(city),
     )
 
 
-def _list_name_rows(city: City) -> Iterator[tuple[str, int, bool, bool]]:
+def _get_region_code(city: City) -> str:
+    return f"{city['countrycode']}.{city['admin1code']}"
+
+
+def _get_ranking_values(city: City) -> tuple[Any, ...]:
+    position = (city["latitude"], city["longitude"])
+    return (*position, city["population"], city["countrycode"], _get_region_code(city))
+
+
+def _list_name_rows(city: City) -> Iterator[tuple[Any, ...]]:
+    ranking_values = _get_ranking_values(city)
     primary_texts = _list_spellings(normalize_text(city["name"]))
     alternate_texts = set(map(normalize_text, city["alternatenames"]))
     is_large = city["population"] >= PROMINENT_POPULATION
@@ -72,7 +77,7 @@ def _list_name_rows(city: City) -> Iterator[tuple[str, int, bool, bool]]:
         is_alternate = text not in primary_texts
         # GeoNames' primary names are in Latin script, so other scripts count as primary here.
         is_prominent = is_large and not (is_alternate and text.isascii())
-        yield text, city["geonameid"], is_alternate, is_prominent
+        yield text, city["geonameid"], is_alternate, is_prominent, *ranking_values
 
 
 def _list_spellings(text: str) -> set[str]:

@@ -14,7 +14,7 @@ MIN_POPULATION = 1_000
 
 
 def find_nearest_town(position: Position) -> list[Town]:
-    """Return the town whose disc holds `position` most centrally, else the one with the nearest edge.
+    """Return the town whose disc holds `position` most centrally, else the nearest disc.
 
     The nearest centre alone would often be a suburb, as it is for the Eiffel Tower.
     """

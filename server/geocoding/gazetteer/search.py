@@ -2,87 +2,68 @@
 
 import math
 import re
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
-from django.db.models import Case, F, FloatField, Lookup, Max, Q, QuerySet, TextField, When
+from django.db.models import Case, F, FloatField, Max, Q, QuerySet, When
 from django.db.models.expressions import Combinable
 from django.db.models.functions import Cast, Ln
 
 from geocoding.distance import build_distance_km_expression
+from geocoding.gazetteer.lookups import IsAnyOf
 from geocoding.gazetteer.typos import list_corrections
-from geocoding.models import Qualifier, Town
+from geocoding.models import Qualifier, Town, TownName
 from geocoding.text import normalize_text
 from geocoding.types import Position
 
-# Added to log10(population), so one point is worth a tenfold population.
+# Scores are added to log10(population), so one point is worth a tenfold population.
 EXACT_SCORE = 2.0
-PREFIX_SCORE = 0.0
-TYPO_SCORE = -0.5
-ALTERNATE_NAME_PENALTY = 1.5
+EXACT_ALTERNATE_SCORE = 0.5
 MAX_PROXIMITY_SCORE = 3.0
 HALF_PROXIMITY_DISTANCE_KM = 100.0
 
+
+class InexactScores(NamedTuple):
+    primary: float
+    alternate: float
+
+
+PREFIX_SCORES = InexactScores(primary=0.0, alternate=-1.5)
+TYPO_SCORES = InexactScores(primary=-0.25, alternate=-3.0)
+
 SHORT_PREFIX_LENGTH = 3
 MAX_QUALIFIER_WORD_COUNT = 8
+# Text that is a town's name is not taken for a typo of a town this many times smaller.
+TYPO_POPULATION_RATIO = 10
 
 # Such text names a house, a street or a summit. It matches no typo and no alternate name.
 NON_TOWN_PATTERN = re.compile(
-    r"\d|^(mount|mt|mont|pico|piz)\b|\b(street|st|road|rd|avenue|ave|lane|peak|mountain)$"
+    r"\d|^(mount|mt|mont|pico|piz) |\b(street|st|road|rd|avenue|ave|lane|peak|mountain)$"
 )
 
 
-@TextField.register_lookup
-class AnyLookup(Lookup):  # type: ignore[type-arg]  # Generic only in the stubs.
-    """`= ANY(array)`. Unlike `in`, it sends hundreds of values as a single parameter."""
-
-    lookup_name = "any"
-    prepare_rhs = False
-
-    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
-        column, parameters = self.process_lhs(compiler, connection)
-        return f"{column} = ANY(%s)", [*parameters, self.rhs]
-
-
 class Match(NamedTuple):
-    town: Town
+    town_id: int
+    population: int
     score: float
     is_exact: bool
 
 
 def search_towns(text: str, bias: Position | None, limit: int) -> list[Town]:
-    query = normalize_text(text)
-    if not query:
-        return []
-    search = _Search(bias, limit)
-    all_towns = Town.objects.all()
-    matches = search.find_by_prefix(all_towns, query)
-
-    name, _, qualifier = map(normalize_text, _partition_at_comma(text))
-    if name and qualifier:
-        towns = _filter_by_qualifier(qualifier)
-        matches += search.find_by_prefix(towns, name)
-        matches += search.find_by_typo(towns, name, matches)
-    elif not matches and not NON_TOWN_PATTERN.search(query):
-        matches = search.find_with_unmarked_qualifier(query)
-    matches += search.find_by_typo(all_towns, query, matches)
-
-    matches.sort(key=lambda match: -match.score)
-    return list(dict.fromkeys(match.town for match in matches))[:limit]
+    matches = sorted(_Search(bias, limit).find_matches(text), key=lambda match: -match.score)
+    town_ids = list(dict.fromkeys(match.town_id for match in matches))[:limit]
+    towns_by_id = Town.objects.in_bulk(town_ids)
+    return [towns_by_id[town_id] for town_id in town_ids if town_id in towns_by_id]
 
 
-def _partition_at_comma(text: str) -> tuple[str, str, str]:
-    return re.sub("[，、،]", ",", text).partition(",")
-
-
-def _filter_by_qualifier(qualifier: str) -> QuerySet[Town]:
-    """Select the towns of the named country or region. A name may still be incomplete."""
-    rows = list(
-        Qualifier.objects.filter(text__startswith=qualifier).values_list("text", "area_code")
+def _filter_by_qualifier(qualifier: str) -> QuerySet[TownName]:
+    """Select the names in the country or region of `qualifier`, which may be incomplete."""
+    rows = Qualifier.objects.filter(text__startswith=qualifier).values_list("text", "area_code")
+    codes = {code for text, code in rows if text == qualifier} or {code for _, code in rows}
+    if not codes:
+        return TownName.objects.none()
+    return TownName.objects.filter(
+        Q(IsAnyOf("country_code", codes)) | Q(IsAnyOf("region_code", codes))
     )
-    area_codes = [code for text, code in rows if text == qualifier] or [code for _, code in rows]
-    if not area_codes:
-        return Town.objects.none()
-    return Town.objects.filter(Q(country_code__any=area_codes) | Q(region_code__any=area_codes))
 
 
 class _Search:
@@ -93,47 +74,81 @@ class _Search:
             relative_distance = build_distance_km_expression(bias) / HALF_PROXIMITY_DISTANCE_KM
             self._town_score += MAX_PROXIMITY_SCORE / (relative_distance + 1.0)
 
-    def find_by_prefix(self, towns: QuerySet[Town], name: str) -> list[Match]:
-        is_prefix = Q(names__text__startswith=name)
-        if len(name) <= SHORT_PREFIX_LENGTH:
-            is_prefix = Q(names__text=name) | (is_prefix & Q(names__is_prominent=True))
-        if NON_TOWN_PATTERN.search(name):
-            is_prefix &= Q(names__is_alternate=False)
-        return self._rank(towns.filter(is_prefix), name, PREFIX_SCORE)
-
-    def find_by_typo(
-        self, towns: QuerySet[Town], name: str, earlier_matches: list[Match]
-    ) -> list[Match]:
-        """When `name` is a town's name, it can only be a typo for a larger town."""
-        corrections = list_corrections(name)
-        if not corrections or NON_TOWN_PATTERN.search(name):
+    def find_matches(self, text: str) -> list[Match]:
+        query = normalize_text(text)
+        if not query:
             return []
-        exact_populations = [match.town.population for match in earlier_matches if match.is_exact]
-        larger_towns = towns.filter(population__gt=max(exact_populations, default=-1))
-        return self._rank(larger_towns.filter(names__text__any=corrections), name, TYPO_SCORE)
+        all_names = TownName.objects.all()
+        matches = self._find_by_prefix(all_names, query)
 
-    def find_with_unmarked_qualifier(self, query: str) -> list[Match]:
+        # Chinese, Japanese and Arabic have commas of their own.
+        name, _, qualifier = map(normalize_text, re.sub("[，、،]", ",", text).partition(","))
+        if name and qualifier:
+            names = _filter_by_qualifier(qualifier)
+            matches += self._find_by_prefix(names, name)
+            matches += self._find_by_typo(names, name, matches)
+            return matches or self._find_by_typo(all_names, query, [])
+
+        if not matches and not NON_TOWN_PATTERN.search(query):
+            matches = self._find_with_unmarked_qualifier(query)
+        return matches + self._find_by_typo(all_names, query, matches)
+
+    def _find_by_prefix(self, names: QuerySet[TownName], text: str) -> list[Match]:
+        names = names.filter(text__startswith=text)
+        if len(text) <= SHORT_PREFIX_LENGTH:
+            names = names.filter(Q(text=text) | Q(is_prominent=True))
+        if NON_TOWN_PATTERN.search(text):
+            names = names.filter(is_alternate=False)
+        return self._rank(names, text, PREFIX_SCORES)
+
+    def _find_by_typo(
+        self, names: QuerySet[TownName], text: str, earlier_matches: list[Match]
+    ) -> list[Match]:
+        corrections = list_corrections(text)
+        if not corrections or NON_TOWN_PATTERN.search(text):
+            return []
+        exact_populations = [match.population for match in earlier_matches if match.is_exact]
+        min_population = max(exact_populations, default=0) // TYPO_POPULATION_RATIO
+        names = names.filter(IsAnyOf("text", corrections), population__gte=min_population)
+        if exact_populations:
+            names = names.filter(is_alternate=False)
+        return self._rank(names, text, TYPO_SCORES)
+
+    def _find_with_unmarked_qualifier(self, query: str) -> list[Match]:
         """Read "paris texas" as "paris, texas", trying the longest town name first."""
         words = query.split()
         for qualifier_word_count in range(1, min(len(words), MAX_QUALIFIER_WORD_COUNT + 1)):
-            name = " ".join(words[:-qualifier_word_count])
-            towns = _filter_by_qualifier(" ".join(words[-qualifier_word_count:]))
-            has_whole_words = Q(names__text=name) | Q(names__text__startswith=f"{name} ")
-            matches = self._rank(towns.filter(has_whole_words), name, PREFIX_SCORE)
-            matches += self.find_by_typo(towns, name, matches)
+            text = " ".join(words[:-qualifier_word_count])
+            names = _filter_by_qualifier(" ".join(words[-qualifier_word_count:]))
+            has_whole_words = Q(text=text) | Q(text__startswith=f"{text} ")
+            matches = self._rank(names.filter(has_whole_words), text, PREFIX_SCORES)
+            matches += self._find_by_typo(names, text, matches)
             if matches:
                 return matches
         return []
 
-    def _rank(self, towns: QuerySet[Town], name: str, inexact_score: float) -> list[Match]:
-        """Score each town by its best name among those that the filter on `towns` matched."""
-        match_score = Case(When(names__text=name, then=EXACT_SCORE), default=inexact_score)
-        penalty = Case(When(names__is_alternate=True, then=ALTERNATE_NAME_PENALTY), default=0.0)
-        ranked_towns = towns.annotate(
-            name_score=Max(match_score - penalty), score=F("name_score") + self._town_score
-        ).order_by("-score", "id")
-        best_towns = list(ranked_towns[: self._limit])
-        if any(town.name_score > inexact_score for town in best_towns):
+    def _rank(self, names: QuerySet[TownName], text: str, scores: InexactScores) -> list[Match]:
+        """Return the best towns, each scored by the best of its `names`."""
+        name_score = Case(
+            When(text=text, is_alternate=False, then=EXACT_SCORE),
+            When(text=text, then=EXACT_ALTERNATE_SCORE),
+            When(is_alternate=False, then=scores.primary),
+            default=scores.alternate,
+        )
+        rows = list(
+            names.values("town_id", "population", "lat", "lon")
+            .annotate(name_score=Max(name_score), score=F("name_score") + self._town_score)
+            .order_by("-score", "town_id")[: self._limit]
+        )
+        if any(row["name_score"] >= EXACT_ALTERNATE_SCORE for row in rows):
             # Beside an exact match, the start of an alternate name is noise: "New York van Java".
-            best_towns = [town for town in best_towns if town.name_score >= inexact_score]
-        return [Match(town, town.score, town.name_score > inexact_score) for town in best_towns]
+            rows = [row for row in rows if row["name_score"] > scores.alternate]
+        return [
+            Match(
+                row["town_id"],
+                row["population"],
+                row["score"],
+                is_exact=row["name_score"] >= EXACT_ALTERNATE_SCORE,
+            )
+            for row in rows
+        ]

@@ -1,6 +1,6 @@
 import string
 
-MIN_TEXT_LENGTH = 4
+MIN_TEXT_LENGTH = 3
 MAX_TEXT_LENGTH = 48
 
 # Normalized text has no accents, so these hold every letter of their scripts' common languages.
