@@ -1,0 +1,126 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useReverseGeocode } from '../../../core/geocoding/useReverseGeocode';
+import { useRuntime } from '../../../core/runtime/RuntimeContext';
+import { useFormatter } from '../../../core/runtime/useFormatter';
+import { showConfirmation } from '../../../core/runtime/userActions';
+import { AppText } from '../../../shared/components/AppText';
+import { Button, TextButton } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Screen } from '../../../shared/components/Screen';
+import { FormTextField } from '../../../shared/components/TextField';
+import { colors } from '../../../shared/constants/theme';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { convertPlaceToPosition } from '../../../store/placesStore';
+import { PositionPreview } from '../components/PositionPreview';
+import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
+import { buildPlace, placeFormSchema } from '../utils/placeForm';
+
+export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>) {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { formatPosition } = useFormatter();
+  const { placeId, pickedPosition } = route.params ?? {};
+  const [place] = useState(() =>
+    runtime.stores.places.getState().items.find(item => item.id === placeId),
+  );
+  const position = pickedPosition ?? (place ? convertPlaceToPosition(place) : null);
+  const lookup = useReverseGeocode(position?.address === null ? position : null);
+  const address = position?.address ?? lookup.address?.streetAddress ?? null;
+
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(placeFormSchema),
+    defaultValues: { name: place?.name ?? pickedPosition?.name ?? '', note: place?.note ?? '' },
+  });
+  const isMoved = place !== undefined && pickedPosition !== undefined;
+  const closeSavedForm = useDiscardConfirmation(formState.isDirty || isMoved);
+
+  const savePlace = handleSubmit(async values => {
+    if (
+      position &&
+      (await runtime.stores.places.put(buildPlace(values, { ...position, address }, place)))
+    ) {
+      showConfirmation(runtime, t('places.form.saved', { name: values.name }));
+      closeSavedForm();
+    }
+  });
+
+  function openPicker(): void {
+    navigation.navigate('PositionPicker', {
+      returnRoute: 'PlaceForm',
+      initialPosition: position ? { lat: position.lat, lon: position.lon } : undefined,
+    });
+  }
+
+  return (
+    <Screen
+      title={t(place ? 'places.form.editTitle' : 'places.form.newTitle')}
+      footer={
+        <Button
+          icon="check"
+          label={t('common.save')}
+          isBusy={formState.isSubmitting}
+          onPress={savePlace}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        placeholder={t('places.form.namePlaceholder')}
+        returnKeyType="done"
+        selectTextOnFocus
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('places.form.note')}
+        placeholder={t('places.form.notePlaceholder')}
+        multiline
+      />
+      <Card variant="list">
+        {position ? (
+          <>
+            <PositionPreview position={position} />
+            <ListRow
+              title={formatPosition(position)}
+              subtitle={address ?? lookup.address?.title}
+              isMultiline
+              action={
+                <TextButton
+                  label={t('places.form.change')}
+                  accessibilityLabel={t('places.form.changePosition')}
+                  onPress={openPicker}
+                />
+              }
+            />
+          </>
+        ) : (
+          <ListRow
+            icon="map-marker-plus"
+            title={t('places.form.choosePosition')}
+            subtitle={t('places.form.choosePositionDetail')}
+            isMultiline
+            hasChevron
+            onPress={openPicker}
+          />
+        )}
+      </Card>
+      {lookup.address && (
+        <AppText variant="small" color={colors.textMuted}>
+          {lookup.address.attribution}
+        </AppText>
+      )}
+      {position === null && formState.isSubmitted && (
+        <AppText variant="detail" aria-live="polite" color={colors.danger}>
+          {t('places.form.positionRequired')}
+        </AppText>
+      )}
+    </Screen>
+  );
+}
