@@ -13,6 +13,8 @@ type Props = {
   title?: string;
   /** An `AppMap`. */
   map: ReactNode;
+  /** A `MapButton` at the end of the header, beside the column. */
+  headerButton?: ReactNode;
   /** `MapButton`s for the right-hand column. */
   buttons?: ReactNode;
   /** A `MapSheet` and any modal sheets. */
@@ -25,7 +27,7 @@ export function useMapHeaderHeight(): number {
 }
 
 /** A full-screen map with a round back button, a title pill and a column of buttons. */
-export function MapScreen({ title, map, buttons, children }: Props) {
+export function MapScreen({ title, map, headerButton, buttons, children }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const top = useSafeAreaInsets().top + spacing.xs;
@@ -43,6 +45,7 @@ export function MapScreen({ title, map, buttons, children }: Props) {
             </AppText>
           </View>
         )}
+        {headerButton ? <View style={styles.headerButton}>{headerButton}</View> : null}
       </View>
       <View style={[styles.buttons, { top }]}>{buttons}</View>
       {children}
@@ -69,5 +72,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: applyOpacity(colors.surface, 0.95),
   },
+  headerButton: { marginLeft: 'auto' },
   buttons: { position: 'absolute', right: spacing.lg, gap: spacing.sm, pointerEvents: 'box-none' },
 });
