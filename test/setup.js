@@ -9,6 +9,8 @@ jest.mock(
 );
 // The package's compiled entry point loads the native DevMenu module. Its source does not.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// The test renderer has no native view handles, and the sheet warns about a scroll view without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 beforeEach(() => {
   jest.useFakeTimers();

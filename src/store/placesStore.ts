@@ -20,10 +20,16 @@ export const placeSchema = latLonSchema.extend({
 
 export type Place = z.infer<typeof placeSchema>;
 
-export function convertPlaceToPosition({ name, lat, lon, address, alt }: Place): NamedPosition {
-  return { name, lat, lon, address, altitudeM: alt };
+export function convertPlaceToPosition(place: Place): NamedPosition {
+  const { name, lat, lon, alt } = place;
+  return { name, lat, lon, address: getPlaceAddress(place), altitudeM: alt };
 }
 
 export function createPlacesStore(persistence: Persistence): CollectionStore<Place> {
   return createCollectionStore(persistence, { name: 'places', version: 1, schema: placeSchema });
+}
+
+/** The address to show under a place's name, without repeating that name. */
+export function getPlaceAddress({ name, address }: Place): string | null {
+  return address?.startsWith(`${name}, `) ? address.slice(name.length + 2) : address;
 }

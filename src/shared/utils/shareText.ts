@@ -8,7 +8,8 @@ export function buildShareText(
   format: CoordinateFormat,
 ): string {
   const geoUri = `geo:${position.lat.toFixed(6)},${position.lon.toFixed(6)}`;
-  return [position.name, position.address, formatCoordinates(position, format), geoUri]
+  const name = position.address?.startsWith(`${position.name}, `) ? null : position.name;
+  return [name, position.address, formatCoordinates(position, format), geoUri]
     .filter(Boolean)
     .join('\n');
 }

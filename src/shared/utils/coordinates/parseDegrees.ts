@@ -79,7 +79,7 @@ function parseSplit(text: string, index: number): LatLon | null {
   if (!first || !second) {
     return null;
   }
-  const isIntegerPair = /^-?\d+[,;] -?\d+$/.test(text);
+  const isIntegerPair = /^[-\d ]+[,;] [-\d ]+$/.test(text);
   return first.isExplicit || second.isExplicit || isIntegerPair
     ? combineAngles(first, second)
     : null;
@@ -92,7 +92,7 @@ function normalizeWords(text: string): string {
     .replace(/^"(.*[^"])"$/, '$1')
     .replace(/^(?:GPS|COORDINATES|POSITION|LOCATION):? /, '')
     .replace(/"?LAT(?:ITUDE)?"? ?[:=.]? ?/, 'LAT ')
-    .replace(/"?(?:LON(?:G|GITUDE)?|LNG)"? ?[:=.]? ?/, 'LON ')
+    .replace(/"?(?:LON(?:GITUDE|G)?|LNG)"? ?[:=.]? ?/, 'LON ')
     .replace(/NORTH|SOUTH|EAST|WEST/g, word => word.charAt(0))
     .replace(/ ?DEG(?:REES)?/g, '°')
     .replace(/\.$/, '')
