@@ -25,11 +25,18 @@ function StaleBanner() {
 /** Says why the position is missing, approximate or old. It renders nothing while the position is good. */
 export function LocationBanner() {
   const { t } = useTranslation();
-  const { location, services } = useRuntime();
+  const { location, services, stores } = useRuntime();
   const status = useLocation(selectLocationStatus);
   const isPrecise = useLocation(state => state.isPrecise);
   const isRequestable = useLocation(state => state.permission === 'requestable');
   const openAppSettings = (): Promise<void> => services.permissions.openAppSettings();
+
+  async function requestPreciseLocation(): Promise<void> {
+    await location.requestPermission('location');
+    if (!stores.location.getState().isPrecise) {
+      await openAppSettings();
+    }
+  }
 
   if (status === 'denied') {
     return (
@@ -61,7 +68,7 @@ export function LocationBanner() {
         icon="map-marker-question-outline"
         title={t('common.location.approximateTitle')}
         message={t('common.location.approximateMessage')}
-        onPress={openAppSettings}
+        onPress={requestPreciseLocation}
       />
     );
   }

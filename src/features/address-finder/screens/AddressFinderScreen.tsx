@@ -52,6 +52,7 @@ export function AddressFinderScreen({ navigation }: ScreenProps<'AddressFinder'>
   const showsPanel = isPanelOpen && !selection;
   const padding = {
     top: pillBottom + (showsPanel ? panelSize.height : 0),
+    right: sizes.touchTarget + spacing.sm,
     bottom: selection ? sheetHeight : bottomPadding,
   };
 
