@@ -59,6 +59,235 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: The database or an upstream is unavailable.
+  /devices:
+    post:
+      operationId: registerDevice
+      description: Issue a pairing code, which is the only credential of the device's
+        log.
+      tags:
+      - devices
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Throttled. `Retry-After` gives the seconds to wait.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The database or an upstream is unavailable.
+  /devices/{code}:
+    delete:
+      operationId: deleteDevice
+      description: Erase the code and its fixes, and close its streams.
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - devices
+      responses:
+        '204':
+          description: No response body
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not found.
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Throttled. `Retry-After` gives the seconds to wait.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The database or an upstream is unavailable.
+  /devices/{code}/email:
+    post:
+      operationId: mailDeviceCode
+      description: Mail the code in a fixed text. The address is not kept.
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeMailRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Invalid input. `detail` names the field.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not found.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request body is too large.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request body is not JSON.
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Throttled. `Retry-After` gives the seconds to wait.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The database or an upstream is unavailable.
+  /devices/{code}/fixes:
+    get:
+      operationId: listDeviceFixes
+      description: |-
+        List the latest 200 fixes, newest first.
+
+        The WebSocket `/devices/{code}/fixes/stream` sends later fixes in the same format.
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: recordedAfter
+        schema:
+          type: string
+          format: date-time
+        description: Only fixes after this time.
+      tags:
+      - devices
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DeviceFix'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Invalid input. `detail` names the field.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not found.
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Throttled. `Retry-After` gives the seconds to wait.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The database or an upstream is unavailable.
+    post:
+      operationId: uploadDeviceFixes
+      description: Store up to 200 fixes, all or none. Repeating an upload changes
+        nothing.
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: array
+              items:
+                $ref: '#/components/schemas/UploadedFixRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Invalid input. `detail` names the field.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not found.
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request body is too large.
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request body is not JSON.
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Throttled. `Retry-After` gives the seconds to wait.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The database or an upstream is unavailable.
   /geocode/reverse:
     get:
       operationId: reverseGeocode
@@ -270,6 +499,16 @@ paths:
           description: The database or an upstream is unavailable.
 components:
   schemas:
+    CodeMailRequest:
+      type: object
+      properties:
+        address:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - address
     CredentialsRequest:
       type: object
       properties:
@@ -284,6 +523,44 @@ components:
       required:
       - password
       - username
+    Device:
+      type: object
+      properties:
+        code:
+          type: string
+      required:
+      - code
+    DeviceFix:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accM:
+          type: number
+          format: double
+          minimum: 0
+        batteryPct:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+        time:
+          type: string
+          format: date-time
+      required:
+      - accM
+      - batteryPct
+      - lat
+      - lon
+      - time
     Error:
       type: object
       properties:
@@ -390,6 +667,39 @@ components:
           description: 'Send as `Authorization: Bearer <access>`.'
       required:
       - access
+    UploadedFixRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accM:
+          type: number
+          format: double
+          minimum: 0
+        batteryPct:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+        time:
+          type: string
+          format: date-time
+          description: Identifies the fix. A time in the future is listed as the time
+            of its upload.
+      required:
+      - accM
+      - batteryPct
+      - lat
+      - lon
+      - time
     UpstreamStatus:
       type: object
       properties:

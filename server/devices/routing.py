@@ -1,3 +1,5 @@
-from typing import Any
+from django.urls import path
 
-websocket_urlpatterns: list[Any] = []
+from devices.consumers import FixStreamConsumer
+
+websocket_urlpatterns = [path("devices/<str:code>/fixes/stream", FixStreamConsumer.as_asgi())]
