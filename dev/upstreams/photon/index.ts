@@ -39,7 +39,7 @@ function scoreEntry({ feature, labelWords }: Entry, queryWords: string[]): numbe
   const hasHouseNumber = queryWords.includes(feature.properties.housenumber ?? '');
   const labelWordCount = queryWords.filter(word => hasPrefix(labelWords, word)).length;
   const startsLabel = labelWords.join(' ').startsWith(queryWords.join(' '));
-  const isWholeLabel = startsLabel && labelWords.length === queryWords.length;
+  const isWholeLabel = labelWords.join(' ') === queryWords.join(' ');
   return (
     Number(hasHouseNumber) * 8 + labelWordCount * 2 + Number(startsLabel) + Number(isWholeLabel)
   );

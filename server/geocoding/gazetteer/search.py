@@ -35,9 +35,9 @@ MAX_QUALIFIER_WORD_COUNT = 8
 # Text that is a town's name is not taken for a typo of a town this many times smaller.
 TYPO_POPULATION_RATIO = 10
 
-# Such text names a house, a street or a summit. It matches no typo and no alternate name.
+# Such text names a street or a summit. It matches no typo and no alternate name.
 NON_TOWN_PATTERN = re.compile(
-    r"\d|^(mount|mt|mont|pico|piz) |\b(street|st|road|rd|avenue|ave|lane|peak|mountain)$"
+    r"^(mount|mt|mont|pico|piz) |\b(street|st|road|rd|avenue|ave|lane|peak|mountain)$"
 )
 
 

@@ -36,7 +36,7 @@ class Command(BaseCommand):
 
 def run_server(host: str, port: int, handles_signals: bool) -> None:
     [endpoint] = build_endpoint_description_strings(host=host, port=port)
-    server = HttpServer(
+    server: HttpServer = HttpServer(
         application,
         endpoints=[f"{endpoint}:backlog={LISTEN_BACKLOG}"],
         ready_callable=lambda: logger.info("Listening on %s:%d", *server.listening_addresses[0]),
