@@ -1,4 +1,5 @@
 // Synthesises the app's two sounds. The Xcode project references the same files.
+import { Buffer } from 'node:buffer';
 import { writeFileSync } from 'node:fs';
 
 const OUTPUT_DIRECTORY = new URL('../android/app/src/main/res/raw/', import.meta.url);

@@ -1,3 +1,4 @@
 import type { FeatureModule } from '../../core/runtime/featureModule';
+import { startWatchSync } from './startWatchSync';
 
-export const watchFeature: FeatureModule = { tools: [], routes: {} };
+export const watchFeature: FeatureModule = { tools: [], routes: {}, start: startWatchSync };
