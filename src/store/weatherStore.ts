@@ -1,19 +1,13 @@
 import { z } from 'zod';
 
+import { weatherCacheSchema } from '../shared/services/weatherSource';
 import { createPersistedStore, type PersistedStore } from '../shared/storage/createPersistedStore';
 import type { Persistence } from '../shared/storage/persistence';
 
 const weatherStateSchema = z.object({
-  cache: z
-    .object({
-      fetchedAt: z.iso.datetime({ offset: true }),
-      current: z.object({
-        tempC: z.number().nullable(),
-        pressureHpa: z.number().nullable(),
-        code: z.number().nullable(),
-      }),
-    })
-    .nullable(),
+  cache: weatherCacheSchema.nullable(),
+  /** When the alerts in `cache` were received. They are refreshed more often than the forecast. */
+  alertsCheckedAt: z.iso.datetime().nullable(),
 });
 
 export type WeatherState = z.infer<typeof weatherStateSchema>;
@@ -23,6 +17,6 @@ export function createWeatherStore(persistence: Persistence): PersistedStore<Wea
     key: 'weather',
     version: 1,
     schema: weatherStateSchema,
-    initialState: { cache: null },
+    initialState: { cache: null, alertsCheckedAt: null },
   });
 }
