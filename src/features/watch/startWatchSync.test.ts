@@ -83,6 +83,21 @@ it('sends a new speed limit', async () => {
   expect(readLatestSnapshot(phone).speed.limit.value).toBe('90');
 });
 
+it('sends a new forecast', async () => {
+  const { phone, runtime } = await startMeasuring();
+
+  await runtime.stores.weather.update({
+    cache: {
+      fetchedAt: new Date().toISOString(),
+      current: { tempC: 7, code: 45, isDay: true },
+      hourly: [],
+      alerts: [],
+    },
+  });
+
+  expect(readLatestSnapshot(phone).weather).toMatchObject({ value: '7', detail: 'Fog' });
+});
+
 it('sends nothing for a change that the watch does not show', async () => {
   const { phone, runtime } = await startMeasuring();
 

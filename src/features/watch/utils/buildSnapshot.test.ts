@@ -115,3 +115,24 @@ describe('heading with true north selected', () => {
     expect(heading).toEqual(example.heading);
   });
 });
+
+describe('weather', () => {
+  function buildWeather(current) {
+    return buildTestSnapshot({ weather: { fetchedAt: '2027-01-10T11:30:00Z', current } }).weather;
+  }
+
+  it('uses the night icon for a clear night', () => {
+    expect(buildWeather({ tempC: -3, code: 0, isDay: false }).icon).toBe('clearNight');
+  });
+
+  it('keeps the rain icon at night', () => {
+    expect(buildWeather({ tempC: 4, code: 63, isDay: false }).icon).toBe('rain');
+  });
+
+  it('shows dashes for a missing temperature and condition', () => {
+    expect(buildWeather({ tempC: null, code: null, isDay: null })).toMatchObject({
+      value: '–',
+      detail: '–',
+    });
+  });
+});

@@ -1,4 +1,5 @@
 import { i18n } from '../../../i18n';
+import type { WeatherCache } from '../../../shared/services/weatherSource';
 import type { Fix } from '../../../shared/types/geo';
 import type { NorthReference } from '../../../shared/types/units';
 import { formatCoordinateParts } from '../../../shared/utils/coordinates/formatCoordinates';
@@ -6,7 +7,6 @@ import { computeDeclinationDeg } from '../../../shared/utils/declination';
 import { describeDirection } from '../../../shared/utils/describe';
 import { formatBearing, type Formatter } from '../../../shared/utils/formatter';
 import { normalizeBearingDeg } from '../../../shared/utils/geodesy';
-import type { WeatherState } from '../../../store/weatherStore';
 import {
   type AltitudeReading,
   type HeadingReading,
@@ -28,7 +28,7 @@ const BASE_GAUGE_RANGE_MS = 120 / 3.6;
 export type SnapshotInput = LastReadings & {
   limitMs: number | null;
   northRef: NorthReference;
-  weather: WeatherState['cache'];
+  weather: WeatherCache | null;
   formatter: Formatter;
 };
 

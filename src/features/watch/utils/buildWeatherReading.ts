@@ -1,32 +1,55 @@
-import { i18n } from '../../../i18n';
+import type { WeatherCache } from '../../../shared/services/weatherSource';
 import type { Formatter } from '../../../shared/utils/formatter';
-import type { WeatherState } from '../../../store/weatherStore';
-import type { WeatherReading } from '../snapshot';
+import {
+  describeWeatherCode,
+  getWeatherCondition,
+  type WeatherCondition,
+} from '../../../shared/utils/weatherCondition';
+import type { WeatherIcon, WeatherReading } from '../snapshot';
 
 const WEATHER_STALE_AFTER_MILLIS = 3 * 3_600_000;
 
-/** WMO weather interpretation codes. */
-const CODES_BY_CONDITION = [
-  ['clear', [0, 1]],
-  ['partlyCloudy', [2]],
-  ['cloudy', [3]],
-  ['fog', [45, 48]],
-  ['rain', [51, 53, 55, 56, 57, 61, 63, 65, 66, 67, 80, 81, 82]],
-  ['snow', [71, 73, 75, 77, 85, 86]],
-  ['thunderstorm', [95, 96, 99]],
-] as const;
+const ICONS: Record<WeatherCondition, WeatherIcon> = {
+  clear: 'clear',
+  mainlyClear: 'clear',
+  partlyCloudy: 'partlyCloudy',
+  overcast: 'cloudy',
+  fog: 'fog',
+  drizzle: 'rain',
+  freezingDrizzle: 'rain',
+  lightRain: 'rain',
+  rain: 'rain',
+  heavyRain: 'rain',
+  freezingRain: 'rain',
+  lightSnow: 'snow',
+  snow: 'snow',
+  heavySnow: 'snow',
+  showers: 'rain',
+  heavyShowers: 'rain',
+  snowShowers: 'snow',
+  thunderstorm: 'thunderstorm',
+  thunderstormWithHail: 'thunderstorm',
+};
+
+const NIGHT_ICONS: Partial<Record<WeatherIcon, WeatherIcon>> = {
+  clear: 'clearNight',
+  partlyCloudy: 'partlyCloudyNight',
+};
+
+function selectIcon({ code, isDay }: WeatherCache['current']): WeatherIcon {
+  const icon = ICONS[getWeatherCondition(code) ?? 'overcast'];
+  return isDay === false ? (NIGHT_ICONS[icon] ?? icon) : icon;
+}
 
 export function buildWeatherReading(
-  { fetchedAt, current }: NonNullable<WeatherState['cache']>,
+  { fetchedAt, current }: WeatherCache,
   formatter: Formatter,
 ): WeatherReading {
-  const [condition] =
-    CODES_BY_CONDITION.find(([, codes]) => codes.some(code => code === current.code)) ?? [];
   return {
     timestampMillis: Date.parse(fetchedAt),
     staleAfterMillis: WEATHER_STALE_AFTER_MILLIS,
     ...formatter.formatQuantity('temperature', current.tempC),
-    detail: condition ? i18n.t(`watch.conditions.${condition}`) : '',
-    icon: condition ?? 'cloudy',
+    detail: describeWeatherCode(current.code),
+    icon: selectIcon(current),
   };
 }
