@@ -16,7 +16,7 @@ type Props = { pin: LatLon | null; subtitle: string | null; onChange(pin: LatLon
 
 export function PickerMap({ pin, subtitle, onChange }: Props) {
   const { t } = useTranslation();
-  const { formatPosition, units } = useFormatter();
+  const { formatPosition } = useFormatter();
   const map = useRef<MapHandle>(null);
   const [layer, setLayer] = useState<MapLayer>('standard');
   const { stopFollowing, locateButton } = useFollowPosition(map, { isInitiallyOn: pin === null });
@@ -45,7 +45,6 @@ export function PickerMap({ pin, subtitle, onChange }: Props) {
         <AppMap
           ref={map}
           layer={layer}
-          units={units}
           initialCamera={pin ? { center: pin, zoom: STREET_ZOOM } : undefined}
           markers={markers}
           onGesture={stopFollowing}

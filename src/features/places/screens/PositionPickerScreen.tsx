@@ -100,7 +100,7 @@ export function PositionPickerScreen({ navigation, route }: ScreenProps<'Positio
           label={t('places.picker.source')}
           options={SOURCES.map(value => ({ value, label: t(`places.picker.${value}`) }))}
           value={source}
-          onChange={setSource}
+          onChange={value => setSource(value)}
         />
       </View>
       {source === 'map' && (
