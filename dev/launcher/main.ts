@@ -50,7 +50,7 @@ function listAppCommands(): ConcurrentlyCommandInput[] {
     {
       name: 'preview',
       command: `npx vite --port ${PORTS.PREVIEW_PORT} --strictPort --clearScreen false`,
-      env: { VITE_API_URL: `http://localhost:${PORTS.API_PORT}` },
+      env: { VITE_API_URL: `http://${API_HOST}:${PORTS.API_PORT}` },
     },
   ];
 }
