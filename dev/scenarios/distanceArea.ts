@@ -21,11 +21,11 @@ function createPoint(
 }
 
 const STATION_SQUARE = createPositions(
-  [60.17196, 24.94343],
-  [60.17201, 24.94492],
-  [60.17106, 24.94504],
-  [60.17072, 24.94459],
-  [60.17068, 24.94357],
+  [60.17186, 24.9433],
+  [60.17191, 24.94479],
+  [60.17096, 24.94491],
+  [60.17062, 24.94446],
+  [60.17058, 24.94344],
 );
 const PARK = createPositions(
   [60.1757, 24.9432],
@@ -40,6 +40,13 @@ const GARDEN = createPositions(
   [60.1662, 24.9396],
   [60.166, 24.9392],
   [60.16625, 24.9389],
+);
+const FIELD = createPositions(
+  [60.3142, 24.5101],
+  [60.3151, 24.5235],
+  [60.3094, 24.5282],
+  [60.3052, 24.5196],
+  [60.3078, 24.5089],
 );
 const CROSSING = createPositions(
   [60.172, 24.9434],
@@ -130,6 +137,7 @@ export const scenarios: Record<string, Scenario> = {
   },
   areaCrossing: showArea(CROSSING),
   areaAntimeridian: showArea(ISLANDS),
+  areaField: showArea(FIELD),
   areaAveraging: {
     ...showArea(STATION_SQUARE),
     steps: [{ press: 'Add my position' }, { waitForText: 'Stand still' }],
@@ -140,7 +148,10 @@ export const scenarios: Record<string, Scenario> = {
     routes: [{ name: 'Area', params: { shapeId: 'shape-0' } }],
     seed: runtime => saveShapes(runtime, { [LONG_NAME]: PARK }),
   },
-  areaOffline: { ...showArea(STATION_SQUARE), steps: [{ press: 'Map layer' }, { press: 'Grid' }] },
+  areaGrid: {
+    ...showArea(STATION_SQUARE),
+    steps: [{ press: 'Map layer' }, { press: 'Grid' }, { waitMillis: 500 }],
+  },
   areaLocationDenied: { ...showArea(STATION_SQUARE), ...locationDenied },
   shapes: savedShapes,
   shapesEmpty: { routes: savedShapes.routes },

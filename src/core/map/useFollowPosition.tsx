@@ -24,6 +24,8 @@ export function useFollowPosition(
   const { stores, location, services } = useRuntime();
   const [isFollowing, setIsFollowing] = useState(isInitiallyOn);
   const hasZoomed = useRef(false);
+  // A fix can arrive between `stopFollowing` and the render that ends the subscription.
+  const isStopped = useRef(!isInitiallyOn);
 
   useEffect(() => {
     if (!isFollowing) {
@@ -31,7 +33,7 @@ export function useFollowPosition(
       return undefined;
     }
     function moveToFix(fix: Fix | null): void {
-      if (fix) {
+      if (fix && !isStopped.current) {
         map.current?.moveTo({ lat: fix.lat, lon: fix.lon }, hasZoomed.current ? undefined : zoom);
         hasZoomed.current = true;
       }
@@ -44,6 +46,7 @@ export function useFollowPosition(
 
   function handleLocate(): void {
     const state = stores.location.getState();
+    isStopped.current = false;
     setIsFollowing(true);
     if (state.permission === 'requestable') {
       location.requestPermission('location');
@@ -55,7 +58,10 @@ export function useFollowPosition(
   }
 
   return {
-    stopFollowing: () => setIsFollowing(false),
+    stopFollowing() {
+      isStopped.current = true;
+      setIsFollowing(false);
+    },
     locateButton: (
       <MapButton
         icon="crosshairs-gps"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useLocationUpdates } from '../../../core/location/useLocation';
-import { AppMap, type AppMapProps } from '../../../core/map/AppMap';
+import { AppMap, type AppMapProps, STREET_ZOOM } from '../../../core/map/AppMap';
 import { MapLayerButton } from '../../../core/map/MapLayerButton';
 import { MapScreen, useMapHeaderHeight } from '../../../core/map/MapScreen';
 import { useFollowPosition } from '../../../core/map/useFollowPosition';
@@ -12,14 +12,15 @@ import { MapButton } from '../../../shared/components/IconButton';
 import { MapSheet } from '../../../shared/components/MapSheet';
 import { spacing } from '../../../shared/constants/theme';
 import { computeMetersPerPoint } from '../../../shared/map/geometry/mercator';
+import { computePillWidth } from '../../../shared/map/marks/markerLayout';
 import type { MapHandle, MapLayer, MapMarker } from '../../../shared/services/map';
 import type { LatLon } from '../../../shared/types/geo';
 import { joinQuantity } from '../../../shared/utils/formatter';
 import type { DraftStore } from '../createDraftStore';
 import type { Leg } from '../utils/legs';
 
-/** In pt. On a shorter leg the label would cover the points at its ends. */
-const MIN_LABELED_LEG_LENGTH = 68;
+/** In pt. A label needs this much of its leg free, to stay clear of the points at the ends. */
+const LABEL_CLEARANCE = 24;
 const MAX_FIT_ZOOM = 19;
 
 export type MeasureScreenHandle = { showAllPoints(): void };
@@ -35,6 +36,10 @@ type Props<Point extends LatLon> = Pick<AppMapProps, 'lines' | 'polygons'> & {
   /** The content of the sheet. */
   children: ReactNode;
 };
+
+function showPoints(map: MapHandle | null, points: LatLon[]): void {
+  map?.fitTo(points, { maxZoom: points.length > 1 ? MAX_FIT_ZOOM : STREET_ZOOM });
+}
 
 /** What Distance and Area Finder share: the map with its leg labels, undo and clear, and the sheet. */
 export function MeasureScreen<Point extends LatLon>({
@@ -62,27 +67,20 @@ export function MeasureScreen<Point extends LatLon>({
   });
   useLocationUpdates();
 
-  useEffect(() => map.current?.fitTo(draft.getState().points, { maxZoom: MAX_FIT_ZOOM }), [draft]);
+  useEffect(() => showPoints(map.current, draft.getState().points), [draft]);
 
   useImperativeHandle(ref, () => ({
     showAllPoints() {
       stopFollowing();
-      map.current?.fitTo(draft.getState().points, { maxZoom: MAX_FIT_ZOOM });
+      showPoints(map.current, draft.getState().points);
     },
   }));
 
-  const legLabels = legs.flatMap(({ lengthM, midpoint }, index): MapMarker[] =>
-    lengthM > MIN_LABELED_LEG_LENGTH * metersPerPoint
-      ? [
-          {
-            id: `leg-${index}`,
-            kind: 'label',
-            position: midpoint,
-            text: joinQuantity(formatDistance(lengthM)),
-          },
-        ]
-      : [],
-  );
+  const legLabels = legs.flatMap(({ lengthM, midpoint }, index): MapMarker[] => {
+    const text = joinQuantity(formatDistance(lengthM));
+    const hasRoom = lengthM > (computePillWidth(text) + LABEL_CLEARANCE) * metersPerPoint;
+    return hasRoom ? [{ id: `leg-${index}`, kind: 'label', position: midpoint, text }] : [];
+  });
 
   return (
     <MapScreen

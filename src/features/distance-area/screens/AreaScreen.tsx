@@ -81,7 +81,7 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>) {
         ref={screen}
         title={t('distanceArea.area.name')}
         draft={areaDraft}
-        legs={measurement.sides}
+        legs={measurement.status === 'crossing' ? [] : measurement.sides}
         markers={markers}
         lines={hasOutline ? [] : [{ id: 'side', kind: 'thin', points }]}
         polygons={

@@ -3,7 +3,7 @@ import type { UnitSystem } from '../../types/units';
 import { DISPLAY_UNITS } from '../../utils/units';
 import { computeMetersPerPoint } from './mercator';
 
-const MAX_BAR_WIDTH = 88;
+const MAX_BAR_WIDTH = 80;
 const ROUND_FACTORS = [5, 2.5, 2, 1];
 
 /** The longest round distance that fits the scale bar, and its width in pt. */
