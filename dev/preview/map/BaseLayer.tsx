@@ -5,6 +5,7 @@ import { createLineData, createRingData } from '../../../src/shared/map/geometry
 import type { MapScene } from '../../../src/shared/map/geometry/scene';
 import { Graticule } from '../../../src/shared/map/grid/Graticule';
 import {
+  chooseSceneContent,
   CITY_OUTLINE,
   getBuildings,
   getLand,
@@ -13,8 +14,8 @@ import {
   getRoads,
   getWater,
   type MapFeature,
-  MIN_CITY_ZOOM,
 } from './mapData';
+import { Terrain } from './Terrain';
 
 const SEA_COLOR = '#051A33';
 const WORLD_LAND_COLOR = '#18233D';
@@ -59,6 +60,7 @@ function City({ scene }: { scene: MapScene }) {
   const widthScale = 1.8 ** (scene.zoom - 16);
   return (
     <>
+      <Graticule scene={scene} />
       <Path d={createRingData(CITY_OUTLINE, scene)} fill={mapColors.land} />
       <Path d={createAreasData(getParks(), scene)} fill={mapColors.park} fillRule="evenodd" />
       <Path d={createAreasData(getWater(), scene)} fill={mapColors.water} fillRule="evenodd" />
@@ -89,13 +91,12 @@ function City({ scene }: { scene: MapScene }) {
 }
 
 export function BaseLayer({ scene }: { scene: MapScene }) {
-  if (scene.zoom < MIN_CITY_ZOOM) {
-    return <WorldOutline scene={scene} />;
+  switch (chooseSceneContent(scene)) {
+    case 'world':
+      return <WorldOutline scene={scene} />;
+    case 'city':
+      return <City scene={scene} />;
+    case 'terrain':
+      return <Terrain scene={scene} />;
   }
-  return (
-    <>
-      <Graticule scene={scene} />
-      <City scene={scene} />
-    </>
-  );
 }

@@ -5,9 +5,11 @@ import { projectPosition } from '../../../src/shared/map/geometry/mercator';
 import { locateInScene, type MapScene } from '../../../src/shared/map/geometry/scene';
 import mapLabels from '../../data/mapLabels.json';
 import { getCityLabels } from './cityLabels';
-import { MIN_CITY_ZOOM } from './mapData';
+import { chooseSceneContent } from './mapData';
 
 const PARK_LABEL_COLOR = '#7CC4A4';
+
+type Props = { scene: MapScene; hasStreetNames: boolean };
 
 function HaloText({
   text,
@@ -47,8 +49,11 @@ function TownLabels({ scene }: { scene: MapScene }) {
   });
 }
 
-function CityLabels({ scene }: { scene: MapScene }) {
-  return getCityLabels(scene.zoom).map(({ name, kind, point: worldPoint, angleDeg }, index) => {
+function CityLabels({ scene, hasStreetNames }: Props) {
+  const labels = getCityLabels(scene.zoom).filter(
+    ({ kind }) => hasStreetNames || kind !== 'street',
+  );
+  return labels.map(({ name, kind, point: worldPoint, angleDeg }, index) => {
     const point = locateInScene(worldPoint, scene);
     const landmarkColor = kind === 'park' ? PARK_LABEL_COLOR : colors.textSecondary;
     const [color, font] =
@@ -63,6 +68,10 @@ function CityLabels({ scene }: { scene: MapScene }) {
   });
 }
 
-export function LabelLayer({ scene }: { scene: MapScene }) {
-  return scene.zoom < MIN_CITY_ZOOM ? <TownLabels scene={scene} /> : <CityLabels scene={scene} />;
+export function LabelLayer({ scene, hasStreetNames }: Props) {
+  return chooseSceneContent(scene) === 'world' ? (
+    <TownLabels scene={scene} />
+  ) : (
+    <CityLabels scene={scene} hasStreetNames={hasStreetNames} />
+  );
 }

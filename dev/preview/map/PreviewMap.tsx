@@ -1,5 +1,12 @@
 /// <reference lib="dom" />
-import { type ReactNode, useImperativeHandle, useRef, type WheelEvent } from 'react';
+import {
+  type MouseEvent,
+  type ReactNode,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type WheelEvent,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../../src/core/runtime/RuntimeContext';
@@ -10,7 +17,14 @@ import { GridMap } from '../../../src/shared/map/GridMap';
 import type { MapHandle, MapViewProps } from '../../../src/shared/services/map';
 import { BaseLayer } from './BaseLayer';
 import { LabelLayer } from './LabelLayer';
+import { chooseContent } from './mapData';
 
+const CREDITS = {
+  world: 'Natural Earth',
+  city: '© OpenStreetMap contributors',
+  terrain: 'Simulated terrain',
+};
+const MAX_CLICK_DISTANCE = 4;
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 240;
 const CONTAINER_STYLE = {
   display: 'flex',
@@ -24,16 +38,35 @@ function renderBaseLayer(scene: MapScene): ReactNode {
   return <BaseLayer scene={scene} />;
 }
 
-function renderLabelLayer(scene: MapScene): ReactNode {
-  return <LabelLayer scene={scene} />;
+function renderAllLabels(scene: MapScene): ReactNode {
+  return <LabelLayer scene={scene} hasStreetNames />;
 }
 
-/** The preview's street map: the grid map with central Helsinki, and a world outline when zoomed out. */
+/** The edges of a polygon often follow streets, and would cover their names. */
+function renderLandmarkLabels(scene: MapScene): ReactNode {
+  return <LabelLayer scene={scene} hasStreetNames={false} />;
+}
+
+/** The preview's street map: the grid map with central Helsinki, simulated terrain elsewhere, and a world outline when zoomed out. */
 export function PreviewMap({ ref, ...props }: MapViewProps) {
   const { viewCapture } = useServices();
   const mapRef = useRef<MapHandle>(null);
+  const pointerDown = useRef({ x: 0, y: 0 });
   useImperativeHandle<MapHandle | null, MapHandle | null>(ref, () => mapRef.current, []);
-  const { isInteractive = true, padding, onGesture } = props;
+  const { isInteractive = true, padding, onGesture, onCameraChange } = props;
+  const [content, setContent] = useState(() => chooseContent(props.initialCamera));
+
+  function handlePointerDown({ clientX, clientY }: MouseEvent): void {
+    pointerDown.current = { x: clientX, y: clientY };
+  }
+
+  /** A browser clicks a marker at the end of its drag; a phone does not. A keyboard click has a `detail` of 0. */
+  function suppressClickAfterDrag(event: MouseEvent): void {
+    const { x, y } = pointerDown.current;
+    if (event.detail > 0 && Math.hypot(event.clientX - x, event.clientY - y) > MAX_CLICK_DISTANCE) {
+      event.stopPropagation();
+    }
+  }
 
   function handleWheel({ deltaY }: WheelEvent): void {
     onGesture?.();
@@ -41,20 +74,29 @@ export function PreviewMap({ ref, ...props }: MapViewProps) {
   }
 
   return (
-    <div style={CONTAINER_STYLE} onWheel={isInteractive ? handleWheel : undefined}>
+    <div
+      style={CONTAINER_STYLE}
+      onPointerDownCapture={handlePointerDown}
+      onClickCapture={suppressClickAfterDrag}
+      onWheel={isInteractive ? handleWheel : undefined}
+    >
       <GridMap
         {...props}
         ref={mapRef}
+        onCameraChange={camera => {
+          setContent(chooseContent(camera));
+          onCameraChange?.(camera);
+        }}
         captureView={view => viewCapture.captureView(view)}
         renderBaseLayer={renderBaseLayer}
-        renderLabelLayer={renderLabelLayer}
+        renderLabelLayer={props.polygons?.length ? renderLandmarkLabels : renderAllLabels}
       />
       <AppText
         variant="small"
         color={colors.textMuted}
         style={[styles.credit, { bottom: (padding?.bottom ?? 0) + 2 }]}
       >
-        © OpenStreetMap contributors
+        {CREDITS[content]}
       </AppText>
     </div>
   );

@@ -3,7 +3,11 @@ import { feature } from 'topojson-client';
 import type { GeometryCollection } from 'topojson-specification';
 import landText from 'world-atlas/land-50m.json?raw';
 
+import { toMapCamera } from '../../../src/shared/map/geometry/mercator';
 import { projectLine, projectRing, type WorldPath } from '../../../src/shared/map/geometry/paths';
+import { getFarCorner, type MapScene } from '../../../src/shared/map/geometry/scene';
+import type { MapCamera } from '../../../src/shared/services/map';
+import { computeDistanceM } from '../../../src/shared/utils/geodesy';
 import buildingsText from '../../data/helsinki/buildings.geojson?raw';
 import parksText from '../../data/helsinki/parks.geojson?raw';
 import railText from '../../data/helsinki/rail.geojson?raw';
@@ -59,5 +63,23 @@ export const CITY_OUTLINE = projectRing([
   { lat: 60.1791, lon: 24.9352 },
 ]);
 
-/** Streets are drawn from this zoom on, and the world outline below it. */
-export const MIN_CITY_ZOOM = 11;
+const CITY_CENTER = { lat: 60.1716, lon: 24.9443 };
+const CITY_RADIUS_M = 3000;
+const MAX_WORLD_ZOOM = 11;
+
+export type MapContent = 'world' | 'city' | 'terrain';
+
+export function chooseContent({ center, zoom }: MapCamera): MapContent {
+  if (zoom < MAX_WORLD_ZOOM) {
+    return 'world';
+  }
+  return computeDistanceM(center, CITY_CENTER) < CITY_RADIUS_M ? 'city' : 'terrain';
+}
+
+export function chooseSceneContent(scene: MapScene): MapContent {
+  const { origin, zoom } = scene;
+  const farCorner = getFarCorner(scene);
+  return chooseContent(
+    toMapCamera({ x: (origin.x + farCorner.x) / 2, y: (origin.y + farCorner.y) / 2, zoom }),
+  );
+}
