@@ -1,4 +1,5 @@
 import logging
+from typing import Any
 
 from django.conf import settings
 from django.utils.crypto import salted_hmac
@@ -12,8 +13,8 @@ from devices.tasks import send_code_mail
 
 logger = logging.getLogger(__name__)
 
-# A mail that no worker has sent by then is discarded, and its address with it.
-MAIL_EXPIRY_SECONDS = 3_600
+# Celery logs `argsrepr` in place of the arguments, and discards a task after `expires` seconds.
+TASK_OPTIONS: dict[str, Any] = {"argsrepr": "(redacted)", "expires": 3_600, "retry": False}
 
 
 class MailUnavailableError(ServiceUnavailableError):
@@ -31,9 +32,7 @@ def queue_code_mail(device: Device, address: str) -> None:
         if wait_seconds := limit.consume():
             raise Throttled(wait_seconds)
     try:
-        send_code_mail.apply_async(
-            (device.pk, address), argsrepr="(redacted)", expires=MAIL_EXPIRY_SECONDS, retry=False
-        )
+        send_code_mail.apply_async((device.pk, address), **TASK_OPTIONS)
     except OperationalError as error:
         logger.warning("The task queue refused a code mail")
         raise MailUnavailableError from error

@@ -91,7 +91,7 @@ class FixesView(BaseDeviceView):
     def post(self, request: Request, code: str) -> Response:
         """Store up to 200 fixes, all or none. Repeating an upload changes nothing."""
         device = self.find_device()
-        batch = UploadedFixSerializer(data=request.data, many=True, max_length=MAX_FIX_COUNT)
+        batch = UploadedFixSerializer.many_init(data=request.data, max_length=MAX_FIX_COUNT)
         batch.is_valid(raise_exception=True)
         if new_fixes := store_fixes(device, batch.validated_data):
             publish_fixes(device, new_fixes)
