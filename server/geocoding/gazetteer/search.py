@@ -55,12 +55,12 @@ def search_towns(text: str, bias: Position | None, limit: int) -> list[Town]:
     return [towns_by_id[town_id] for town_id in town_ids if town_id in towns_by_id]
 
 
-def _filter_by_qualifier(qualifier: str) -> QuerySet[TownName]:
-    """Select the names in the country or region of `qualifier`, which may be incomplete."""
+def _filter_by_qualifier(qualifier: str) -> QuerySet[TownName] | None:
+    """Select the names in the country or region of `qualifier`, or of its completions."""
     rows = Qualifier.objects.filter(text__startswith=qualifier).values_list("text", "area_code")
     codes = {code for text, code in rows if text == qualifier} or {code for _, code in rows}
     if not codes:
-        return TownName.objects.none()
+        return None
     return TownName.objects.filter(
         Q(IsAnyOf("country_code", codes)) | Q(IsAnyOf("region_code", codes))
     )
@@ -83,8 +83,7 @@ class _Search:
 
         # Chinese, Japanese and Arabic have commas of their own.
         name, _, qualifier = map(normalize_text, re.sub("[，、،]", ",", text).partition(","))
-        if name and qualifier:
-            names = _filter_by_qualifier(qualifier)
+        if name and qualifier and (names := _filter_by_qualifier(qualifier)) is not None:
             matches += self._find_by_prefix(names, name)
             matches += self._find_by_typo(names, name, matches)
             return matches or self._find_by_typo(all_names, query, [])
@@ -120,6 +119,8 @@ class _Search:
         for qualifier_word_count in range(1, min(len(words), MAX_QUALIFIER_WORD_COUNT + 1)):
             text = " ".join(words[:-qualifier_word_count])
             names = _filter_by_qualifier(" ".join(words[-qualifier_word_count:]))
+            if names is None:
+                continue
             has_whole_words = Q(text=text) | Q(text__startswith=f"{text} ")
             matches = self._rank(names.filter(has_whole_words), text, PREFIX_SCORES)
             matches += self._find_by_typo(names, text, matches)
