@@ -17,12 +17,15 @@ import { selectLocationStatus } from '../../../store/locationStore';
 import { usePositionHeading } from '../hooks/usePositionHeading';
 import { PositionMark } from './PositionMark';
 
+/** No-break spaces, which do not collapse. */
+const PART_SEPARATOR = '\u00a0\u00a0';
+
 function CoordinatesReadout() {
   const { coordinateFormat } = useFormatter();
   const status = useLocation(selectLocationStatus);
   const text = useLocation(({ fix }) =>
     fix && (status === 'live' || status === 'stale')
-      ? formatCoordinateParts(fix, coordinateFormat).join('  ')
+      ? formatCoordinateParts(fix, coordinateFormat).join(PART_SEPARATOR)
       : MISSING_VALUE,
   );
   const color = status === 'live' ? colors.text : colors.textMuted;
@@ -38,7 +41,7 @@ export function MyLocationCard() {
     <Card variant="list" style={styles.card}>
       <View style={styles.backdrop}>
         <MapBackdrop />
-        <Fade edge="left" color={colors.surface} />
+        <Fade edge="left" color={colors.surface} style={styles.fade} />
       </View>
       <PositionMark />
       <View style={styles.heading}>
@@ -64,8 +67,9 @@ export function MyLocationCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 140, padding: spacing.lg, paddingTop: 14, paddingBottom: spacing.md },
-  backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '62%' },
+  card: { minHeight: 148, padding: spacing.lg, paddingTop: 14, paddingBottom: spacing.md },
+  backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '52%' },
+  fade: { right: '35%' },
   heading: { flexGrow: 1, marginRight: 60 },
   title: { marginTop: 2 },
   credit: { minHeight: 16, fontFamily: fonts.regular },

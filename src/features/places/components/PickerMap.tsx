@@ -60,13 +60,14 @@ export function PickerMap({ pin, subtitle, onChange }: Props) {
         icon={pin ? 'map-marker' : 'gesture-tap'}
         title={pin ? formatPosition(pin) : t('places.picker.mapHint')}
         subtitle={subtitle}
+        isMultiline
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, marginHorizontal: spacing.lg, marginTop: spacing.sm },
+  card: { flex: 1, marginHorizontal: spacing.lg, marginTop: spacing.sm, marginBottom: spacing.xs },
   map: { flex: 1, overflow: 'hidden' },
   buttons: { position: 'absolute', top: spacing.md, right: spacing.md, gap: spacing.sm },
 });

@@ -12,9 +12,9 @@ import { TextField } from '../../../shared/components/TextField';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import type { IconName } from '../../../shared/types/icon';
-import { matchesQuery } from '../../../shared/utils/text';
 import type { Place } from '../../../store/placesStore';
 import { useSortOrigin } from '../hooks/useSortOrigin';
+import { filterPlaces } from '../utils/filterPlaces';
 import { type PlaceOrder, sortPlaces } from '../utils/sortPlaces';
 import { PlaceRow } from './PlaceRow';
 
@@ -30,14 +30,6 @@ type Props = {
   onSelect(place: Place): void;
   banner?: ReactNode;
 };
-
-function filterPlaces(places: Place[], query: string): Place[] {
-  return query === ''
-    ? places
-    : places.filter(({ name, address, note }) =>
-        matchesQuery(`${name} ${address ?? ''} ${note}`, query),
-      );
-}
 
 export function PlaceList({ places, onSelect, banner }: Props) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppMap, STREET_ZOOM } from '../../../core/map/AppMap';
 import type { LatLon } from '../../../shared/types/geo';
 
-const HEIGHT = 148;
+const HEIGHT = 200;
 /** Moves the pin's tip below the centre, so that the whole pin is centred. */
 const PADDING = { top: 32 };
 

@@ -28,7 +28,12 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
   const [place] = useState(() =>
     runtime.stores.places.getState().items.find(item => item.id === placeId),
   );
-  const position = pickedPosition ?? (place ? convertPlaceToPosition(place) : null);
+  // Confirming the picker's pin where it was must not discard the saved altitude and address.
+  const isMoved =
+    place !== undefined &&
+    pickedPosition !== undefined &&
+    (pickedPosition.lat !== place.lat || pickedPosition.lon !== place.lon);
+  const position = place && !isMoved ? convertPlaceToPosition(place) : (pickedPosition ?? null);
   const lookup = useReverseGeocode(position?.address === null ? position : null);
   const address = position?.address ?? lookup.address?.streetAddress ?? null;
 
@@ -36,7 +41,6 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
     resolver: zodResolver(placeFormSchema),
     defaultValues: { name: place?.name ?? pickedPosition?.name ?? '', note: place?.note ?? '' },
   });
-  const isMoved = place !== undefined && pickedPosition !== undefined;
   const closeSavedForm = useDiscardConfirmation(formState.isDirty || isMoved);
 
   const savePlace = handleSubmit(async values => {

@@ -54,7 +54,7 @@ export function MeasurementSettings() {
         icon="web"
         tint={colors.tintSky}
         title={t('settings.coordinates.title')}
-        subtitle={t('settings.coordinates.example', { coordinates })}
+        subtitle={coordinates}
         values={['decimal', 'dms', 'utm', 'mgrs']}
         getLabel={value => t(`settings.coordinates.${value}`)}
         value={coordinateFormat}
