@@ -497,8 +497,277 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: The database or an upstream is unavailable.
+  /weather:
+    get:
+      operationId: getWeather
+      description: Gives the forecast, the air quality and the alerts at a position.
+      parameters:
+      - in: query
+        name: countryCode
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z]{2}$
+      - in: query
+        name: lang
+        schema:
+          type: string
+          minLength: 1
+          default: en
+          maxLength: 35
+          pattern: ^[A-Za-z]{2,3}([-_][A-Za-z0-9]{1,8})*$
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - weather
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Weather'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Invalid input. `detail` names the field.
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Throttled. `Retry-After` gives the seconds to wait.
+        '451':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not available in the requested country.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The database or an upstream is unavailable.
+  /weather/alerts:
+    get:
+      operationId: getWeatherAlerts
+      description: Gives the current and upcoming alerts at a position, the most severe
+        first.
+      parameters:
+      - in: query
+        name: countryCode
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z]{2}$
+      - in: query
+        name: lang
+        schema:
+          type: string
+          minLength: 1
+          default: en
+          maxLength: 35
+          pattern: ^[A-Za-z]{2,3}([-_][A-Za-z0-9]{1,8})*$
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - weather
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertReport'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Invalid input. `detail` names the field.
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Throttled. `Retry-After` gives the seconds to wait.
+        '451':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not available in the requested country.
+  /weather/layers:
+    get:
+      operationId: getWeatherLayers
+      description: Gives the URL template and the legend of each map overlay, for
+        the current hour.
+      parameters:
+      - in: query
+        name: countryCode
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z]{2}$
+      tags:
+      - weather
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeatherLayers'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Invalid input. `detail` names the field.
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Throttled. `Retry-After` gives the seconds to wait.
+        '451':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not available in the requested country.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The database or an upstream is unavailable.
+  /weather/tiles/{hour}/{layer}/{z}/{x}/{y}.png:
+    get:
+      operationId: getWeatherTile
+      description: Gives a translucent overlay tile. Areas without data are striped.
+      parameters:
+      - in: path
+        name: hour
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: layer
+        schema:
+          type: string
+          enum:
+          - precipitation
+          - temperature
+        required: true
+      - in: path
+        name: x
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: y
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: z
+        schema:
+          type: integer
+        required: true
+      tags:
+      - weather
+      responses:
+        '200':
+          content:
+            image/png:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not found.
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Throttled. `Retry-After` gives the seconds to wait.
 components:
   schemas:
+    AlertReport:
+      type: object
+      properties:
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeatherAlert'
+        alertStatus:
+          allOf:
+          - $ref: '#/components/schemas/AlertStatusEnum'
+          description: An empty `alerts` means that there is no alert only when this
+            is `ok`.
+      required:
+      - alertStatus
+      - alerts
+    AlertStatusEnum:
+      enum:
+      - ok
+      - incomplete
+      - failing
+      - notCovered
+      type: string
+    AqiScaleEnum:
+      enum:
+      - european
+      - us
+      type: string
+    Attribution:
+      type: object
+      properties:
+        text:
+          type: string
+        url:
+          type: string
+          format: uri
+      required:
+      - text
+      - url
     CodeMailRequest:
       type: object
       properties:
@@ -523,6 +792,52 @@ components:
       required:
       - password
       - username
+    CurrentConditions:
+      type: object
+      properties:
+        tempC:
+          type: number
+          format: double
+          nullable: true
+        feelsC:
+          type: number
+          format: double
+          nullable: true
+        humidity:
+          type: number
+          format: double
+          nullable: true
+          description: Relative humidity in percent.
+        pressureHpa:
+          type: number
+          format: double
+          nullable: true
+          description: At mean sea level.
+        windMs:
+          type: number
+          format: double
+          nullable: true
+        windDeg:
+          type: number
+          format: double
+          nullable: true
+          description: The direction that the wind comes from.
+        code:
+          type: integer
+          nullable: true
+          description: A WMO weather code.
+        isDay:
+          type: boolean
+          nullable: true
+      required:
+      - code
+      - feelsC
+      - humidity
+      - isDay
+      - pressureHpa
+      - tempC
+      - windDeg
+      - windMs
     Device:
       type: object
       properties:
@@ -571,6 +886,67 @@ components:
       required:
       - code
       - detail
+    ForecastDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: The date at the forecast's position.
+        minC:
+          type: number
+          format: double
+          nullable: true
+        maxC:
+          type: number
+          format: double
+          nullable: true
+        code:
+          type: integer
+          nullable: true
+        precipProb:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - code
+      - date
+      - maxC
+      - minC
+      - precipProb
+    ForecastHour:
+      type: object
+      properties:
+        time:
+          type: string
+          format: date-time
+        tempC:
+          type: number
+          format: double
+          nullable: true
+        precipMm:
+          type: number
+          format: double
+          nullable: true
+          description: For the hour that starts at `time`.
+        precipProb:
+          type: number
+          format: double
+          nullable: true
+          description: In percent, for the hour that starts at `time`.
+        code:
+          type: integer
+          nullable: true
+        isDay:
+          type: boolean
+          nullable: true
+      required:
+      - code
+      - isDay
+      - precipMm
+      - precipProb
+      - tempC
+      - time
     GeocodeResponse:
       type: object
       properties:
@@ -622,6 +998,11 @@ components:
           type: string
       required:
       - status
+    IdEnum:
+      enum:
+      - precipitation
+      - temperature
+      type: string
     KindEnum:
       enum:
       - geocoder
@@ -629,6 +1010,18 @@ components:
       - airQuality
       - alertFeed
       type: string
+    LegendStop:
+      type: object
+      properties:
+        value:
+          type: number
+          format: double
+          description: In mm per hour or °C.
+        color:
+          type: string
+      required:
+      - color
+      - value
     PrecisionEnum:
       enum:
       - address
@@ -659,6 +1052,14 @@ components:
       - isDegraded
       - precision
       - results
+    SeverityEnum:
+      enum:
+      - extreme
+      - severe
+      - moderate
+      - minor
+      - unknown
+      type: string
     Token:
       type: object
       properties:
@@ -732,6 +1133,152 @@ components:
       - lastSuccessAt
       - name
       - unmatchedAlertCount
+    Weather:
+      type: object
+      properties:
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeatherAlert'
+        alertStatus:
+          allOf:
+          - $ref: '#/components/schemas/AlertStatusEnum'
+          description: An empty `alerts` means that there is no alert only when this
+            is `ok`.
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        fetchedAt:
+          type: string
+          format: date-time
+          description: When the upstream gave the forecast.
+        townName:
+          type: string
+          nullable: true
+        timeZone:
+          type: string
+        utcOffsetS:
+          type: integer
+        current:
+          $ref: '#/components/schemas/CurrentConditions'
+        hourly:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForecastHour'
+        daily:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForecastDay'
+        aqi:
+          type: integer
+          nullable: true
+        aqiScale:
+          $ref: '#/components/schemas/AqiScaleEnum'
+        uv:
+          type: number
+          format: double
+          nullable: true
+        attributions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attribution'
+      required:
+      - alertStatus
+      - alerts
+      - aqi
+      - aqiScale
+      - attributions
+      - current
+      - daily
+      - fetchedAt
+      - hourly
+      - lat
+      - lon
+      - timeZone
+      - townName
+      - utcOffsetS
+      - uv
+    WeatherAlert:
+      type: object
+      properties:
+        id:
+          type: string
+          description: Stays the same when the issuer updates the alert.
+        event:
+          type: string
+        severity:
+          $ref: '#/components/schemas/SeverityEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          nullable: true
+        headline:
+          type: string
+        text:
+          type: string
+        instruction:
+          type: string
+        area:
+          type: string
+        sender:
+          type: string
+      required:
+      - area
+      - end
+      - event
+      - headline
+      - id
+      - instruction
+      - sender
+      - severity
+      - start
+      - text
+    WeatherLayer:
+      type: object
+      properties:
+        id:
+          $ref: '#/components/schemas/IdEnum'
+        urlTemplate:
+          type: string
+        maxZoom:
+          type: integer
+        isContinuous:
+          type: boolean
+          description: True when colours blend between the stops. Otherwise each stop
+            starts a band.
+        legend:
+          type: array
+          items:
+            $ref: '#/components/schemas/LegendStop'
+      required:
+      - id
+      - isContinuous
+      - legend
+      - maxZoom
+      - urlTemplate
+    WeatherLayers:
+      type: object
+      properties:
+        validAt:
+          type: string
+          format: date-time
+          description: The start of the hour that the tiles show.
+        layers:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeatherLayer'
+        attribution:
+          type: string
+      required:
+      - attribution
+      - layers
+      - validAt
   securitySchemes:
     jwtAuth:
       type: http
