@@ -13,6 +13,7 @@ import { MapButton } from '../../../shared/components/IconButton';
 import { MapSheet } from '../../../shared/components/MapSheet';
 import { colors, radii, sizes, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
+import { useElementSize } from '../../../shared/hooks/useElementSize';
 import type { MapHandle, MapLayer } from '../../../shared/services/map';
 import { LocationPanel } from '../components/LocationPanel';
 
@@ -23,6 +24,7 @@ function LocationMap() {
   const headerHeight = useMapHeaderHeight();
   const [layer, setLayer] = useState<MapLayer>('standard');
   const [sheetHeight, setSheetHeight] = useState(0);
+  const [bannerSize, handleBannerLayout] = useElementSize();
   const { stopFollowing, locateButton } = useFollowPosition(map);
   useLocationUpdates();
 
@@ -33,7 +35,7 @@ function LocationMap() {
         <AppMap
           ref={map}
           layer={layer}
-          padding={{ top: headerHeight, bottom: sheetHeight }}
+          padding={{ top: headerHeight + bannerSize.height, bottom: sheetHeight }}
           onGesture={stopFollowing}
         />
       }
@@ -49,7 +51,10 @@ function LocationMap() {
         </>
       }
     >
-      <View style={[styles.banner, { top: headerHeight + spacing.sm }]}>
+      <View
+        onLayout={handleBannerLayout}
+        style={[styles.banner, { top: headerHeight + spacing.sm }]}
+      >
         <LocationBanner />
       </View>
       <MapSheet onHeightChange={setSheetHeight}>
