@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../core/runtime/useFormatter';
+import { ActionSheet, type SheetAction } from '../../../shared/components/ActionSheet';
+import { MapButton } from '../../../shared/components/IconButton';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
+import { joinQuantity } from '../../../shared/utils/formatter';
+import { sortTracks } from '../library/sortTracks';
+import { hasLines, type TrackSummary } from '../library/trackSummary';
+import { describeOrigin } from '../utils/describeTrack';
+
+const MAX_LISTED_COUNT = 5;
+
+type Props = {
+  tracks: TrackSummary[];
+  followedTrack: TrackSummary | undefined;
+  onChange(trackId: string | null): void;
+};
+
+/** Offers the most recently added tracks. Any other can be followed from its own screen. */
+export function FollowTrackButton({ tracks, followedTrack, onChange }: Props) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function listActions(): SheetAction[] {
+    // Names label the rows, so only the newest track of each name is listed.
+    const recentTracks = sortTracks(tracks.filter(hasLines), 'added')
+      .slice(0, MAX_LISTED_COUNT)
+      .filter(
+        (track, index, listed) => listed.findIndex(({ name }) => name === track.name) === index,
+      );
+    const actions = recentTracks.map((track): SheetAction => ({
+      icon: 'map-marker-path',
+      label: track.name,
+      detail: `${joinQuantity(formatter.formatDistance(track.distanceM))} · ${describeOrigin(track, formatter)}`,
+      isSelected: track === followedTrack,
+      onPress: () => onChange(track.id),
+    }));
+    actions.push({
+      icon: 'folder-outline',
+      label: t('tracks.trekking.browse'),
+      detail: t('tracks.trekking.browseDetail'),
+      onPress: () => navigation.navigate('Tracks', undefined, { pop: true }),
+    });
+    if (followedTrack) {
+      actions.push({
+        icon: 'close',
+        label: t('tracks.trekking.stopFollowing'),
+        onPress: () => onChange(null),
+      });
+    }
+    return actions;
+  }
+
+  return (
+    <>
+      <MapButton
+        icon="map-marker-path"
+        label={t('tracks.trekking.follow')}
+        isActive={followedTrack !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ActionSheet
+          title={t('tracks.trekking.follow')}
+          actions={listActions()}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

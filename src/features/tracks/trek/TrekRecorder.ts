@@ -1,0 +1,222 @@
+import type { LocationRegistration } from '../../../core/location/LocationManager';
+import { type AppRuntime, definePerRuntime } from '../../../core/runtime/appRuntime';
+import { i18n } from '../../../i18n';
+import type { Fix } from '../../../shared/types/geo';
+import { createId } from '../../../shared/utils/createId';
+import { createSerialQueue } from '../../../shared/utils/serialQueue';
+import { findTrack, getTrackSummaries, removeTrack } from '../library/trackLibrary';
+import { addFixToTrek, createTrek, endTrekSegment, getOpenPoint, type Trek } from './trek';
+import { flushTail, getTrekStore, saveTrekAsTrack, TREK_CHUNK_POINT_COUNT } from './trekStorage';
+
+const TREK_RATE = { intervalMillis: 2000, distanceFilterM: 0 };
+/** While no point is accepted, the state is still written this often, so that the clock survives a restart. */
+const HEARTBEAT_MILLIS = 30_000;
+const BACKLOG_PAGE_SIZE = 500;
+const CLOCK_TOLERANCE_MILLIS = 60_000;
+
+type FixSource = 'live' | 'replay';
+
+/** A longer time without fixes means that nothing was recording, and ends the segment. */
+const MAX_GAP_MILLIS = {
+  /** The recorder was running throughout, so this is a tunnel or a hut. */
+  live: Infinity,
+  replay: 30 * 60_000,
+  afterInterruption: 2 * 60_000,
+};
+
+export type TrekClock = { elapsedMillis: number; runningSinceMillis: number | null };
+
+/** Records one trek at a time. Commands and fixes run in call order. */
+export class TrekRecorder {
+  private readonly enqueue = createSerialQueue();
+  private readonly store: ReturnType<typeof getTrekStore>;
+  /** Ahead of the store by the fixes since the last write, none of which added a point. */
+  private trek: Trek | null = null;
+  private registration: LocationRegistration | null = null;
+  /** Null after a launch, or after time in the background without the tracker. */
+  private lastSource: FixSource | null = null;
+  private isStored = true;
+
+  constructor(private readonly runtime: AppRuntime) {
+    this.store = getTrekStore(runtime);
+    runtime.stores.device.subscribe(({ isForeground }) => {
+      if (!isForeground && runtime.stores.location.getState().backgroundPermission !== 'granted') {
+        this.lastSource = null;
+      }
+    });
+  }
+
+  /** Continues the trek that an earlier process left, recording or paused. */
+  async restore(): Promise<void> {
+    if (!(await this.store.load())) {
+      return;
+    }
+    this.trek = this.store.getState().trek;
+    this.updateRegistration();
+    if (this.trek?.status === 'paused' && (await this.isInLibrary(this.trek))) {
+      await this.save(null);
+    }
+  }
+
+  /** Starts a trek, or resumes the paused one. */
+  start(): Promise<void> {
+    return this.enqueue(async () => {
+      if (!(await this.store.load())) {
+        return;
+      }
+      const trek = this.trek ?? this.store.getState().trek;
+      if (trek === null) {
+        await this.save(createTrek(createId(), Date.now()));
+      } else if (trek.status === 'paused') {
+        await this.save({ ...trek, status: 'recording', resumedAtMillis: Date.now() });
+      }
+    });
+  }
+
+  pause(): Promise<void> {
+    return this.enqueue(() => this.pauseNow());
+  }
+
+  /** Saves the trek under `name`. A trek without points is dropped, and one that cannot be saved stays paused. */
+  stop(name: string): Promise<'saved' | 'empty' | 'failed'> {
+    return this.enqueue(async () => {
+      await this.pauseNow();
+      const { trek } = this;
+      if (trek?.lastPoint && !(await saveTrekAsTrack(this.runtime, trek, name))) {
+        return 'failed';
+      }
+      await this.save(null);
+      return trek?.lastPoint ? 'saved' : 'empty';
+    });
+  }
+
+  discard(): Promise<void> {
+    return this.enqueue(async () => {
+      const { trek } = this;
+      if (trek && (await this.save(null))) {
+        await removeTrack(this.runtime, trek.id);
+      }
+    });
+  }
+
+  /** The duration of the stored points, plus the time since the last one while its segment goes on. */
+  getClock(trek: Trek): TrekClock {
+    const { durationMillis } = trek.totals;
+    const openPoint = getOpenPoint(trek);
+    if (openPoint === null) {
+      return { elapsedMillis: durationMillis, runningSinceMillis: null };
+    }
+    const standingMillis = (trek.lastFixMillis ?? 0) - openPoint.timestampMillis;
+    return this.isContinuous(trek, Date.now() - trek.clockOffsetMillis, 'live')
+      ? {
+          elapsedMillis: durationMillis,
+          runningSinceMillis: openPoint.timestampMillis + trek.clockOffsetMillis,
+        }
+      : { elapsedMillis: durationMillis + standingMillis, runningSinceMillis: null };
+  }
+
+  private isContinuous(trek: Trek, timeMillis: number, source: FixSource): boolean {
+    const maxGapMillis = MAX_GAP_MILLIS[source === this.lastSource ? source : 'afterInterruption'];
+    return timeMillis - (trek.lastFixMillis ?? timeMillis) <= maxGapMillis;
+  }
+
+  /** True when the process ended between saving the track and clearing the trek. */
+  private async isInLibrary({ id }: Trek): Promise<boolean> {
+    const summaries = getTrackSummaries(this.runtime);
+    return (await summaries.load()) && findTrack(summaries.getState().items, id) !== undefined;
+  }
+
+  private async pauseNow(): Promise<void> {
+    if (this.trek?.status === 'recording' && this.lastSource !== 'live') {
+      await this.recordBacklog();
+    }
+    const { trek } = this;
+    if (trek?.status === 'recording') {
+      const nowMillis = Date.now() - trek.clockOffsetMillis;
+      const isContinuous = this.isContinuous(trek, nowMillis, 'live');
+      const endMillis = isContinuous ? nowMillis : (trek.lastFixMillis ?? nowMillis);
+      await this.save({ ...endTrekSegment(trek, endMillis), status: 'paused' });
+    }
+  }
+
+  /** After a launch the backlog is replayed gradually. Pausing meanwhile must not drop the rest of it. */
+  private async recordBacklog(): Promise<void> {
+    const { backgroundTracker } = this.runtime.services;
+    for (let offset = 0, isLastPage = false; !isLastPage; offset += BACKLOG_PAGE_SIZE) {
+      const page = await backgroundTracker
+        .readBacklog({ offset, limit: BACKLOG_PAGE_SIZE })
+        .catch(() => []);
+      for (const { fix } of page) {
+        await this.recordFix(fix, 'replay');
+      }
+      isLastPage = page.length < BACKLOG_PAGE_SIZE;
+    }
+  }
+
+  /** The trek that a fix at `timeMillis` extends, or null when that fix is a repeat or predates the recording. */
+  private continueUntil(trek: Trek, timeMillis: number, source: FixSource): Trek | null {
+    const lastMillis = Math.max(trek.lastFixMillis ?? 0, trek.lastPoint?.timestampMillis ?? 0);
+    const wasClockSetBack =
+      source === 'live' &&
+      lastMillis - timeMillis > CLOCK_TOLERANCE_MILLIS &&
+      Math.abs(Date.now() - timeMillis) < CLOCK_TOLERANCE_MILLIS / 2;
+    if (wasClockSetBack) {
+      return endTrekSegment(trek, timeMillis);
+    }
+    if (timeMillis <= lastMillis || (source === 'replay' && timeMillis < trek.resumedAtMillis)) {
+      return null;
+    }
+    return this.isContinuous(trek, timeMillis, source) ? trek : endTrekSegment(trek, lastMillis);
+  }
+
+  /** Resolves to false while there are points that storage has refused. */
+  private async recordFix(fix: Fix, source: FixSource): Promise<boolean> {
+    const { trek } = this;
+    const { timestampMillis } = fix;
+    const continuedTrek =
+      trek?.status === 'recording' && this.continueUntil(trek, timestampMillis, source);
+    if (!trek || !continuedTrek) {
+      return this.isStored;
+    }
+    const nextTrek = {
+      ...addFixToTrek(continuedTrek, fix),
+      clockOffsetMillis: source === 'live' ? Date.now() - timestampMillis : trek.clockOffsetMillis,
+    };
+    const storedFixMillis = this.store.getState().trek?.lastFixMillis ?? 0;
+    const isWriteDue =
+      nextTrek.tail !== trek.tail ||
+      source !== this.lastSource ||
+      Math.abs(timestampMillis - storedFixMillis) >= HEARTBEAT_MILLIS;
+    this.lastSource = source;
+    this.trek = nextTrek;
+    return isWriteDue ? this.save(nextTrek) : this.isStored;
+  }
+
+  private async save(trek: Trek | null): Promise<boolean> {
+    this.trek = trek && (await flushTail(this.runtime.persistence, trek, TREK_CHUNK_POINT_COUNT));
+    this.updateRegistration();
+    this.isStored = await this.store.update({ trek: this.trek });
+    return this.isStored;
+  }
+
+  private updateRegistration(): void {
+    if (this.trek?.status !== 'recording') {
+      this.registration?.release();
+      this.registration = null;
+      return;
+    }
+    this.registration ??= this.runtime.location.register({
+      ...TREK_RATE,
+      background: { label: i18n.t('tracks.trekking.name'), isContinuous: true },
+      onFix: (fix, { isReplay }) => {
+        // The first live fix can be an old one from the system's cache.
+        const isCached = !isReplay && this.runtime.stores.location.getState().isStale;
+        return isCached
+          ? undefined
+          : this.enqueue(() => this.recordFix(fix, isReplay ? 'replay' : 'live'));
+      },
+    });
+  }
+}
+
+export const getTrekRecorder = definePerRuntime(runtime => new TrekRecorder(runtime));
