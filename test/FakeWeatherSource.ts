@@ -74,7 +74,7 @@ export function createWeatherCache(overrides: Partial<WeatherCache> = {}): Weath
     alertStatus: 'ok',
     attributions: [
       { text: 'Weather data by Open-Meteo.com (CC BY 4.0)', url: 'https://open-meteo.com/' },
-      { text: 'Air quality by Copernicus CAMS', url: 'https://atmosphere.copernicus.eu/' },
+      { text: 'Air quality: Copernicus CAMS', url: 'https://atmosphere.copernicus.eu/' },
     ],
     ...overrides,
   };

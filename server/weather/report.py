@@ -23,7 +23,7 @@ from weather.single_flight import get_or_load
 
 logger = logging.getLogger(__name__)
 
-TOWN_ATTRIBUTION = Attribution("Town names by GeoNames (CC BY 4.0)", "https://www.geonames.org/")
+TOWN_ATTRIBUTION = Attribution("Towns: GeoNames", "https://www.geonames.org/")
 LOCAL_REPORT_TIMEOUT_SECONDS = 4.0
 
 

@@ -55,17 +55,16 @@ export function computeWeather(position: LatLon, timeS: number): Record<string, 
   const sunHeight = computeSunHeight(position, timeS, season);
   const bandDistance = computeBandDistance(position, hours);
   const wetness = clamp(0.75 + Math.sin(hours / 17 + position.lon / 9), 0, 1);
-  const showerFactor = 4 ** computeVariation(position, 0.9, hours / 5);
-  const precipMm = 4 * wetness * showerFactor * Math.exp(-2 * bandDistance ** 2);
+  const showerFactor = 6 ** computeVariation(position, 0.55, hours / 5);
+  const precipMm = 5 * wetness * showerFactor * Math.exp(-2 * bandDistance ** 2);
   const cloudCover = clamp((0.4 + wetness) * Math.exp(-(bandDistance ** 2) / 12), 0, 1);
   const tempC =
-    27 -
+    29 -
     0.0055 * position.lat ** 2 +
     0.13 * position.lat * season +
     4 * computeSunHeight(position, timeS - 2 * HOUR_S, 0) +
-    3.5 * computeVariation(position, 5, hours / 30) -
-    2 * cloudCover +
-    2;
+    4 * computeVariation(position, 2.5, hours / 30) -
+    4 * cloudCover;
   const windMs = 3 + 5 * cloudCover + computeVariation(position, 4, hours / 7);
   const pollution = 1.2 + computeVariation(position, 6, hours / 40) * 0.7;
   return {

@@ -34,7 +34,7 @@ FORECAST_ATTRIBUTION = Attribution(
     "Weather data by Open-Meteo.com (CC BY 4.0)", "https://open-meteo.com/"
 )
 AIR_QUALITY_ATTRIBUTION = Attribution(
-    "Air quality by Copernicus CAMS", "https://atmosphere.copernicus.eu/"
+    "Air quality: Copernicus CAMS", "https://atmosphere.copernicus.eu/"
 )
 
 FORECAST_PARAMETERS = {

@@ -33,7 +33,7 @@ PRECIPITATION = Layer(
         LegendStop(25, "#FF5A52"),
     ],
     is_continuous=False,
-    opacity=0.7,
+    opacity=0.75,
 )
 
 TEMPERATURE = Layer(
@@ -49,7 +49,7 @@ TEMPERATURE = Layer(
         LegendStop(40, "#FF5A52"),
     ],
     is_continuous=True,
-    opacity=0.5,
+    opacity=0.45,
 )
 
 LAYERS = {layer.id: layer for layer in (PRECIPITATION, TEMPERATURE)}

@@ -100,4 +100,10 @@ def _color_samples(layer: Layer, samples: FloatArray) -> NDArray[np.uint8]:
         palette = np.vstack([(0, 0, 0, 0), colors])
     # A value that equals a threshold must not fall below it by a rounding error.
     band_indexes = np.searchsorted(thresholds - 1e-9, samples)
-    return palette.astype(np.uint8).take(band_indexes, axis=0)
+    pixels: NDArray[np.uint8] = palette.astype(np.uint8).take(band_indexes, axis=0)
+    if layer.is_continuous:
+        # Neighbouring bands differ little in colour, so a line marks each border.
+        is_row_border = np.diff(band_indexes, axis=0, prepend=band_indexes[:1]) != 0
+        is_column_border = np.diff(band_indexes, axis=1, prepend=band_indexes[:, :1]) != 0
+        pixels[is_row_border | is_column_border, 3] = 255
+    return pixels

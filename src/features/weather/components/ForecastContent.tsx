@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { LocationBanner } from '../../../core/location/LocationBanner';
+import { useLocation } from '../../../core/location/useLocation';
+import { Banner } from '../../../shared/components/Banner';
+import { describeAge } from '../../../shared/utils/describe';
+import type { Forecast } from '../hooks/useForecast';
+import { hasRecentConditions } from '../utils/forecast';
+import { AlertBanners, AlertStatusNote } from './AlertBanners';
+import { Attributions } from './Attributions';
+import { CurrentConditions } from './CurrentConditions';
+import { DailyCard } from './DailyCard';
+import { HourlyCard } from './HourlyCard';
+import { IndexCards } from './IndexCards';
+import { WeatherActions } from './WeatherActions';
+
+type Props = { forecast: Forecast; isUpdateFailing: boolean };
+
+export function ForecastContent({ forecast, isUpdateFailing }: Props) {
+  const { t } = useTranslation();
+  const { cache, nowMillis, format, isElsewhere } = forecast;
+  // An approximate or old fix is good enough for a forecast, so only missing access is pointed out.
+  const hasLocationAccess = useLocation(
+    state => state.permission === 'granted' && state.isLocationEnabled,
+  );
+  const labelValues = {
+    town: format.townName,
+    age: describeAge(nowMillis - Date.parse(cache.fetchedAt)),
+  };
+  const isSavedCopy = isUpdateFailing || !hasRecentConditions(cache, nowMillis);
+  return (
+    <>
+      {!hasLocationAccess && <LocationBanner />}
+      {isSavedCopy && (
+        <Banner
+          tone="neutral"
+          icon={isUpdateFailing ? 'cloud-off-outline' : 'clock-outline'}
+          title={t('weather.updated', labelValues)}
+          message={t(isElsewhere ? 'weather.savedElsewhere' : 'weather.saved', labelValues)}
+        />
+      )}
+      <AlertBanners forecast={forecast} />
+      <AlertStatusNote forecast={forecast} />
+      <CurrentConditions
+        forecast={forecast}
+        caption={isSavedCopy ? format.townName : t('weather.townUpdated', labelValues)}
+      />
+      <HourlyCard forecast={forecast} />
+      <DailyCard forecast={forecast} />
+      <IndexCards cache={cache} />
+      <WeatherActions areAlertsCovered={cache.alertStatus !== 'notCovered'} />
+      <Attributions attributions={cache.attributions} />
+    </>
+  );
+}
