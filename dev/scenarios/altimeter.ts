@@ -48,7 +48,7 @@ export const scenarios: Record<string, Scenario> = {
   gaps: createScenario({}, runtime =>
     seedHistory(runtime, [330, 325, 320, 315, 250, 180, 110, 105, 100, 95, 10, 5, 0], 540),
   ),
-  summit: createScenario({ altitudeM: 4478, pressureHpa: 581.2 }, seedDemo),
+  summit: createScenario({ altitudeM: 4478, pressureHpa: 581.2 }),
   waiting: createScenario({ hasSignal: false }),
   noAltitude: createScenario({ altitudeM: null }),
   calibrate: { ...createScenario({}, seedDemo), steps: [{ press: 'Calibrate' }] },

@@ -63,7 +63,7 @@ export function BarometricAltitudeCard({ pressureHpa, calibration, nowMillis }: 
 
   return (
     <Card style={styles.card}>
-      <StatRow weights={[1.4, 1]}>
+      <StatRow weights={[1.65, 1]}>
         <Stat
           label={t('altimeter.barometric')}
           {...formatQuantity('length', altitudeM)}

@@ -13,6 +13,7 @@ import { AltitudeTape, TAPE_WIDTH } from './AltitudeTape';
 import { MountainBackdrop } from './MountainBackdrop';
 
 const MAX_READOUT_SIZE = 128;
+const MISSING_READOUT_SIZE = 72;
 /** The widths of a digit and of the unit, as fractions of the font size. */
 const DIGIT_WIDTH_RATIO = 0.5;
 const UNIT_WIDTH_RATIO = 0.42;
@@ -31,7 +32,7 @@ export function GpsAltitudeCard() {
   const altitude = formatQuantity('length', altitudeM);
   const readoutWidth = useWindowDimensions().width - 3 * spacing.lg - TAPE_WIDTH;
   const readoutSize = Math.min(
-    MAX_READOUT_SIZE,
+    altitudeM === null ? MISSING_READOUT_SIZE : MAX_READOUT_SIZE,
     readoutWidth / (altitude.value.length * DIGIT_WIDTH_RATIO + UNIT_WIDTH_RATIO),
   );
 
@@ -57,7 +58,7 @@ export function GpsAltitudeCard() {
             {...altitude}
             size={readoutSize}
             color={altitudeM === null ? colors.textMuted : colors.text}
-            style={{ marginBottom: -readoutSize * 0.1 }}
+            style={{ marginBottom: -readoutSize * 0.06 }}
           />
           <AppText variant="detail" color={colors.textSecondary}>
             {describeReading()}

@@ -14,7 +14,7 @@ import { ALIGNED_DEG, type Guidance } from '../utils/guidance';
 import { TargetSheet } from './TargetSheet';
 
 const STAT_SIZE = 36;
-const LONG_DISTANCE_STAT_SIZE = 28;
+const LONG_DISTANCE_STAT_SIZE = 24;
 
 type GuidanceProps = { guidance: Guidance | null; turnDeg: number | null };
 
@@ -72,7 +72,7 @@ export function TargetCard({ target, guidance, turnDeg }: Props) {
             }
           />
           <View style={styles.stats}>
-            <StatRow weights={[0.85, 1.05, 1.05]}>
+            <StatRow weights={[0.82, 1.08, 1.05]}>
               <Stat
                 label={t('compass.bearing')}
                 value={formatBearing(guidance?.bearingDeg ?? null)}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
@@ -18,6 +18,8 @@ import { PaletteCard } from './PaletteCard';
 import { SpeedChart } from './SpeedChart';
 
 const READOUT_SIZE = 22;
+/** In a shorter window the chart would push the limit off the screen. */
+const MIN_CHART_WINDOW_HEIGHT = 720;
 
 type Props = { limit: number | null; palette: Palette; onPress(): void };
 
@@ -28,12 +30,13 @@ export function ActiveTripCard({ limit, palette, onPress }: Props) {
   const nowMillis = useNow(1000);
   const recording = useStore(runtime.stores.recordings, state => state.trip);
   const profile = useStore(getMeterStore(runtime), state => state.trip?.profile);
+  const hasChart = useWindowDimensions().height >= MIN_CHART_WINDOW_HEIGHT;
   if (!recording || !profile) {
     return null;
   }
   return (
     <Touchable accessibilityHint={t('speedometer.trips.openHint')} onPress={onPress}>
-      <PaletteCard palette={palette} style={styles.card}>
+      <PaletteCard palette={palette} style={hasChart && styles.cardWithChart}>
         <View style={styles.header}>
           <StatusDot color={palette.limit} isPulsing />
           <AppText
@@ -55,14 +58,14 @@ export function ActiveTripCard({ limit, palette, onPress }: Props) {
             style={styles.duration}
           />
         </View>
-        <SpeedChart profile={profile} limit={limit} palette={palette} isLive />
+        {hasChart && <SpeedChart profile={profile} limit={limit} palette={palette} isLive />}
       </PaletteCard>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md, paddingBottom: spacing.sm },
+  cardWithChart: { paddingVertical: spacing.md, paddingBottom: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
   duration: { marginLeft: spacing.sm },

@@ -19,6 +19,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const VIEW_BOX = `0 0 ${VIEW_SIZE} ${VIEW_SIZE}`;
 const KNOB_Y = CENTER.y - ARC_RADIUS;
+const GLOW_RADIUS = 28;
 const LABEL_SIZE = 18;
 const MIN_LABEL_SIZE = 13;
 
@@ -84,7 +85,13 @@ export function GaugeDial({ speed, limit, fullScale, scale, palette }: Props) {
       <Animated.View style={[StyleSheet.absoluteFill, knobStyle]}>
         {speed !== null && (
           <Svg width={size} height={size} viewBox={VIEW_BOX}>
-            <Glow cx={CENTER.x} cy={KNOB_Y} radius={KNOB_Y} color={palette.speed} opacity={0.7} />
+            <Glow
+              cx={CENTER.x}
+              cy={KNOB_Y}
+              radius={GLOW_RADIUS}
+              color={palette.speed}
+              opacity={0.7}
+            />
             <Circle
               cx={CENTER.x}
               cy={KNOB_Y}

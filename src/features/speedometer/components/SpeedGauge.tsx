@@ -8,7 +8,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Readout } from '../../../shared/components/Readout';
 import { fonts } from '../../../shared/constants/theme';
 import { useElementSize } from '../../../shared/hooks/useElementSize';
-import { joinQuantity } from '../../../shared/utils/formatter';
+import { joinQuantity, MISSING_VALUE } from '../../../shared/utils/formatter';
 import { selectSpeedMs } from '../utils/displaySpeed';
 import { chooseFullScale } from '../utils/gaugeRange';
 import { GaugeDial } from './GaugeDial';
@@ -17,11 +17,17 @@ import { LimitSign } from './LimitSign';
 import type { Palette } from './palette';
 
 /** The arc and the sign, in view box units. The glow may extend beyond it. */
-const FRAME = { width: 358, height: 344, centerY: 178 };
+const FRAME = { width: 358, height: 348, centerY: 184 };
 const MAX_SCALE = 1.25;
 const SIGN_SIZE = 72;
-const READOUT_SIZES_BY_LENGTH = [128, 128, 128, 100];
-const LONG_READOUT_SIZE = 72;
+
+/** The largest size at which the digits stay clear of the scale's labels. */
+function chooseReadoutSize(value: string): number {
+  if (value === MISSING_VALUE || value.length > 3) {
+    return 72;
+  }
+  return value.length === 3 ? 100 : 128;
+}
 
 type Props = { limit: number | null; palette: Palette; onPressSign(): void };
 
@@ -63,7 +69,7 @@ export function SpeedGauge({ limit, palette, onPressSign }: Props) {
       >
         <Readout
           value={quantity.value}
-          size={(READOUT_SIZES_BY_LENGTH[quantity.value.length] ?? LONG_READOUT_SIZE) * scale}
+          size={chooseReadoutSize(quantity.value) * scale}
           color={speed === null ? palette.textMuted : palette.text}
         />
       </View>

@@ -37,7 +37,12 @@ export function StatisticsCard({ palette }: { palette: Palette }) {
     odometerM,
     odometerM < FINE_ODOMETER_LIMIT_M ? 2 : 1,
   );
-  const statColors = { labelColor: palette.textMuted, unitColor: palette.textSecondary };
+  const isLong = maximum.value.length > 3 || odometer.value.length > 7;
+  const statProps = {
+    size: isLong ? 20 : 28,
+    labelColor: palette.textMuted,
+    unitColor: palette.textSecondary,
+  };
 
   async function confirmOdometerReset(): Promise<void> {
     const isConfirmed = await confirmDestructiveAction(runtime, {
@@ -74,10 +79,10 @@ export function StatisticsCard({ palette }: { palette: Palette }) {
         onPress={() => setIsMenuOpen(true)}
       >
         <PaletteCard palette={palette}>
-          <StatRow weights={[1, 1.05, 1.45]} dividerColor={palette.border}>
-            <Stat label={t('speedometer.maximum')} {...maximum} {...statColors} />
-            <Stat label={t('speedometer.average')} {...average} {...statColors} />
-            <Stat label={t('speedometer.odometer')} {...odometer} {...statColors} />
+          <StatRow weights={[1.08, 1.08, 1.45]} dividerColor={palette.border}>
+            <Stat label={t('speedometer.maximum')} {...maximum} {...statProps} />
+            <Stat label={t('speedometer.average')} {...average} {...statProps} />
+            <Stat label={t('speedometer.odometer')} {...odometer} {...statProps} />
           </StatRow>
           <View style={styles.resetIcon}>
             <Icon name="restore" size={16} color={palette.textMuted} />
