@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { LocationBanner } from '../../../core/location/LocationBanner';
 import { useLocation, useLocationUpdates } from '../../../core/location/useLocation';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
+import { useAlignmentTick } from '../../../core/sensors/useAlignmentTick';
 import { Banner } from '../../../shared/components/Banner';
 import { Chip, HEADER_CHIP_STYLE } from '../../../shared/components/Chip';
 import { FullState } from '../../../shared/components/FullState';
@@ -19,12 +20,12 @@ import { selectLiveFix } from '../../../store/locationStore';
 import { CompassDial } from '../components/CompassDial';
 import { NorthSelector } from '../components/NorthSelector';
 import { TargetCard } from '../components/TargetCard';
-import { useAlignmentHaptic } from '../hooks/useAlignmentHaptic';
 import { useCompass } from '../hooks/useCompass';
 import { ALIGNED_DEG, computeGuidance, computeTurnDeg } from '../utils/guidance';
 
 const SENSOR_INTERVAL_MILLIS = 16;
 const MIN_TALL_WINDOW_HEIGHT = 720;
+const ALIGNMENT_THRESHOLDS = { alignedDeg: ALIGNED_DEG, rearmDeg: 8 };
 
 const ACCURACY_CHIPS = {
   high: { tone: 'success', icon: 'check' },
@@ -72,7 +73,7 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>) {
   const turnDeg =
     headingDeg === null || bearingDeg === null ? null : computeTurnDeg(headingDeg, bearingDeg);
   const isAligned = turnDeg !== null && Math.abs(turnDeg) <= ALIGNED_DEG;
-  useAlignmentHaptic(turnDeg);
+  useAlignmentTick(turnDeg, ALIGNMENT_THRESHOLDS);
 
   const locationBanner = (target !== null || !canLocate) && <LocationBanner />;
   const targetCard = <TargetCard target={target} guidance={guidance} turnDeg={turnDeg} />;
