@@ -28,6 +28,9 @@ export async function startRuntime({
 
 /** Ends the process without any clean-up. Start it again by passing the same phone. */
 export function terminateProcess(phone: FakePhone): void {
+  const nowMillis = Date.now();
   phone.terminateProcess();
+  // Clearing the timers also resets the fake clock.
   jest.clearAllTimers();
+  jest.setSystemTime(nowMillis);
 }
