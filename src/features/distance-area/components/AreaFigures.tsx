@@ -6,7 +6,7 @@ import { Banner } from '../../../shared/components/Banner';
 import { Readout } from '../../../shared/components/Readout';
 import { Stat, StatRow } from '../../../shared/components/Stat';
 import { colors } from '../../../shared/constants/theme';
-import { formatArea, formatLandArea } from '../utils/formatArea';
+import { formatArea, formatBoundaryLength, formatLandArea } from '../utils/formatArea';
 import type { ShapeMeasurement } from '../utils/measureShape';
 import { HEADLINE_READOUT_SIZE, SheetHeadline } from './SheetHeadline';
 
@@ -37,11 +37,11 @@ export function AreaFigures({ label, hint, measurement, pointCount }: Props) {
           />
         )}
       </SheetHeadline>
-      <StatRow weights={isLandAreaLong ? [2.4, 1.9, 1] : [1, 1, 1]}>
+      <StatRow weights={isLandAreaLong ? [2.4, 1.9, 1] : [1, 1.1, 0.9]}>
         <Stat label={t(`distanceArea.area.landArea.${formatter.units}`)} {...landArea} />
         <Stat
           label={t('distanceArea.area.perimeter')}
-          {...formatter.formatDistance(measurement.perimeterM)}
+          {...formatBoundaryLength(formatter, measurement.perimeterM)}
         />
         <Stat label={t('distanceArea.area.points')} value={formatter.formatNumber(pointCount)} />
       </StatRow>

@@ -7,7 +7,6 @@ import { AppMap, type AppMapProps, STREET_ZOOM } from '../../../core/map/AppMap'
 import { MapLayerButton } from '../../../core/map/MapLayerButton';
 import { MapScreen, useMapHeaderHeight } from '../../../core/map/MapScreen';
 import { useFollowPosition } from '../../../core/map/useFollowPosition';
-import { useFormatter } from '../../../core/runtime/useFormatter';
 import { MapButton } from '../../../shared/components/IconButton';
 import { MapSheet } from '../../../shared/components/MapSheet';
 import { spacing } from '../../../shared/constants/theme';
@@ -15,6 +14,7 @@ import { computeMetersPerPoint } from '../../../shared/map/geometry/mercator';
 import { computePillWidth } from '../../../shared/map/marks/markerLayout';
 import type { MapHandle, MapLayer, MapMarker } from '../../../shared/services/map';
 import type { LatLon } from '../../../shared/types/geo';
+import type { Quantity } from '../../../shared/types/units';
 import { joinQuantity } from '../../../shared/utils/formatter';
 import type { DraftStore } from '../createDraftStore';
 import type { Leg } from '../utils/legs';
@@ -30,6 +30,7 @@ type Props<Point extends LatLon> = Pick<AppMapProps, 'lines' | 'polygons'> & {
   title: string;
   draft: DraftStore<Point>;
   legs: Leg[];
+  formatLength(lengthM: number): Quantity;
   markers: MapMarker[];
   headerButton?: ReactNode;
   onMapPress(position: LatLon): void;
@@ -47,6 +48,7 @@ export function MeasureScreen<Point extends LatLon>({
   title,
   draft,
   legs,
+  formatLength,
   markers,
   lines,
   polygons,
@@ -55,7 +57,6 @@ export function MeasureScreen<Point extends LatLon>({
   children,
 }: Props<Point>) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatter();
   const { points, canUndo } = useStore(draft);
   const map = useRef<MapHandle>(null);
   const [layer, setLayer] = useState<MapLayer>('standard');
@@ -77,7 +78,7 @@ export function MeasureScreen<Point extends LatLon>({
   }));
 
   const legLabels = legs.flatMap(({ lengthM, midpoint }, index): MapMarker[] => {
-    const text = joinQuantity(formatDistance(lengthM));
+    const text = joinQuantity(formatLength(lengthM));
     const hasRoom = lengthM > (computePillWidth(text) + LABEL_CLEARANCE) * metersPerPoint;
     return hasRoom ? [{ id: `leg-${index}`, kind: 'label', position: midpoint, text }] : [];
   });

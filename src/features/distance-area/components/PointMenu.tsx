@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../../shared/components/ActionSheet';
 import { useFormatter } from '../../../core/runtime/useFormatter';
+import { ActionSheet } from '../../../shared/components/ActionSheet';
 import type { LatLon } from '../../../shared/types/geo';
 import type { DraftStore } from '../createDraftStore';
 

@@ -124,8 +124,8 @@ const styles = StyleSheet.create({
   empty: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   emptyText: { flex: 1 },
   columns: { flexGrow: 1, padding: spacing.md },
-  column: { flexGrow: 1, width: 120 },
-  lastColumn: { width: 92 },
+  column: { flexGrow: 1, width: 112 },
+  lastColumn: { flexGrow: 0.5, width: 80 },
   rail: {
     flexDirection: 'row',
     alignItems: 'center',

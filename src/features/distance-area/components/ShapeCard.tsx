@@ -10,7 +10,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { colors, sizes, spacing } from '../../../shared/constants/theme';
 import { joinQuantity } from '../../../shared/utils/formatter';
 import type { AreaShape } from '../store';
-import { formatArea, formatLandArea } from '../utils/formatArea';
+import { formatArea, formatBoundaryLength, formatLandArea } from '../utils/formatArea';
 import { ShapeThumbnail } from './ShapeThumbnail';
 
 type Props = { shape: AreaShape; onOpen(): void; onOpenMenu(): void };
@@ -30,7 +30,7 @@ export function ShapeCard({ shape, onOpen, onOpenMenu }: Props) {
           <AppText variant="detail" color={colors.textSecondary} numberOfLines={1}>
             {t('distanceArea.shapes.detail', {
               date: formatter.formatDate(Date.parse(createdAt)),
-              perimeter: joinQuantity(formatter.formatDistance(perimeterM)),
+              perimeter: joinQuantity(formatBoundaryLength(formatter, perimeterM)),
             })}
           </AppText>
           <View style={styles.figures}>

@@ -22,6 +22,7 @@ import { useDraftPoints } from '../hooks/useDraftPoints';
 import { usePositionCapture } from '../hooks/usePositionCapture';
 import { hasUnsavedChanges, openShape, saveDraft } from '../shapeActions';
 import { getMeasureStores } from '../store';
+import { formatBoundaryLength } from '../utils/formatArea';
 import { measureShape, MIN_VERTEX_COUNT } from '../utils/measureShape';
 
 const AVERAGED_FIX_COUNT = 5;
@@ -33,7 +34,7 @@ function createVertex({ lat, lon }: LatLon): LatLon {
 export function AreaScreen({ navigation, route }: ScreenProps<'Area'>) {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { formatAccuracy } = useFormatter();
+  const formatter = useFormatter();
   const { areaDraft, shapes } = getMeasureStores(runtime);
   const draft = useStore(areaDraft);
   const savedShapes = useStore(shapes, state => state.items);
@@ -46,7 +47,7 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>) {
   const capture = usePositionCapture(AVERAGED_FIX_COUNT, position => {
     addPoint(createVertex(position));
     screen.current?.showAllPoints();
-    const accuracy = joinQuantity(formatAccuracy(position.accuracyM));
+    const accuracy = joinQuantity(formatter.formatAccuracy(position.accuracyM));
     runtime.stores.toasts.show({
       message: t('distanceArea.position.added', { accuracy }),
       tone: 'success',
@@ -82,6 +83,7 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>) {
         title={t('distanceArea.area.name')}
         draft={areaDraft}
         legs={measurement.status === 'crossing' ? [] : measurement.sides}
+        formatLength={lengthM => formatBoundaryLength(formatter, lengthM)}
         markers={markers}
         lines={hasOutline ? [] : [{ id: 'side', kind: 'thin', points }]}
         polygons={

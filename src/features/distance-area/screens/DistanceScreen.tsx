@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LocationBanner } from '../../../core/location/LocationBanner';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
+import { useFormatter } from '../../../core/runtime/useFormatter';
 import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import type { MapMarker } from '../../../shared/services/map';
@@ -25,6 +26,7 @@ function createMapPoint({ lat, lon }: LatLon): NamedPosition {
 
 export function DistanceScreen({ navigation, route }: ScreenProps<'Distance'>) {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
   const { distanceDraft } = getMeasureStores(useRuntime());
   const { points, addPoint, getDragProps } = useDraftPoints(distanceDraft, createMapPoint);
   const screen = useRef<MeasureScreenHandle>(null);
@@ -73,6 +75,7 @@ export function DistanceScreen({ navigation, route }: ScreenProps<'Distance'>) {
         title={t('distanceArea.distance.name')}
         draft={distanceDraft}
         legs={legs}
+        formatLength={formatDistance}
         markers={markers}
         lines={[{ id: 'legs', kind: 'thin', points }]}
         onMapPress={position => addPoint(createMapPoint(position))}
