@@ -1,15 +1,36 @@
 import { Circle, G, Text } from 'react-native-svg';
 
 import { colors, fonts, mapColors } from '../../../src/shared/constants/theme';
-import { projectPosition } from '../../../src/shared/map/geometry/mercator';
-import { locateInScene, type MapScene } from '../../../src/shared/map/geometry/scene';
+import { projectPosition, type ScreenPoint } from '../../../src/shared/map/geometry/mercator';
+import { locateInScene, type MapScene, OVERSCAN } from '../../../src/shared/map/geometry/scene';
+import { PIN_HEAD_OFFSET } from '../../../src/shared/map/marks/markerLayout';
+import type { MapViewProps } from '../../../src/shared/services/map';
 import mapLabels from '../../data/mapLabels.json';
-import { getCityLabels } from './cityLabels';
+import { getCityLabels, sampleLabel } from './cityLabels';
 import { chooseSceneContent } from './mapData';
 
 const PARK_LABEL_COLOR = '#7CC4A4';
+const MARKER_CLEARANCE = 28;
+const SCALE_BAR_SIZE = { width: 160, height: 44 };
 
-type Props = { scene: MapScene; hasStreetNames: boolean };
+type Props = { scene: MapScene; map: MapViewProps };
+
+/** Tests whether a scene point lies under a marker, the header or the scale bar. */
+function createCoverTest({
+  scene,
+  map: { markers = [], padding },
+}: Props): (point: ScreenPoint) => boolean {
+  const markerPoints = markers.flatMap(({ kind, position }) => {
+    const point = locateInScene(projectPosition(position), scene);
+    return point ? { x: point.x, y: point.y - (kind === 'pin' ? PIN_HEAD_OFFSET : 0) } : [];
+  });
+  const headerBottom = OVERSCAN + (padding?.top ?? 0);
+  const scaleBarTop = scene.height - OVERSCAN - (padding?.bottom ?? 0) - SCALE_BAR_SIZE.height;
+  return ({ x, y }) =>
+    y < headerBottom ||
+    (y > scaleBarTop && x < OVERSCAN + SCALE_BAR_SIZE.width) ||
+    markerPoints.some(point => Math.hypot(point.x - x, point.y - y) < MARKER_CLEARANCE);
+}
 
 function HaloText({
   text,
@@ -49,17 +70,21 @@ function TownLabels({ scene }: { scene: MapScene }) {
   });
 }
 
-function CityLabels({ scene, hasStreetNames }: Props) {
+function CityLabels({ scene, map }: Props) {
+  const isCovered = createCoverTest({ scene, map });
+  // The edges of a polygon often follow streets, and would cover their names.
   const labels = getCityLabels(scene.zoom).filter(
-    ({ kind }) => hasStreetNames || kind !== 'street',
+    ({ kind }) => kind !== 'street' || !map.polygons?.length,
   );
-  return labels.map(({ name, kind, point: worldPoint, angleDeg }, index) => {
-    const point = locateInScene(worldPoint, scene);
+  return labels.map((label, index) => {
+    const { name, kind, angleDeg } = label;
+    const point = locateInScene(label.point, scene);
     const landmarkColor = kind === 'park' ? PARK_LABEL_COLOR : colors.textSecondary;
     const [color, font] =
       kind === 'street' ? [mapColors.label, fonts.medium] : [landmarkColor, fonts.semiBold];
     return (
-      point && (
+      point &&
+      !sampleLabel(label, point).some(isCovered) && (
         <G key={index} transform={`translate(${point.x} ${point.y}) rotate(${angleDeg})`}>
           <HaloText text={name} color={color} font={font} y={4} />
         </G>
@@ -68,10 +93,10 @@ function CityLabels({ scene, hasStreetNames }: Props) {
   });
 }
 
-export function LabelLayer({ scene, hasStreetNames }: Props) {
+export function LabelLayer({ scene, map }: Props) {
   return chooseSceneContent(scene) === 'world' ? (
     <TownLabels scene={scene} />
   ) : (
-    <CityLabels scene={scene} hasStreetNames={hasStreetNames} />
+    <CityLabels scene={scene} map={map} />
   );
 }

@@ -38,15 +38,6 @@ function renderBaseLayer(scene: MapScene): ReactNode {
   return <BaseLayer scene={scene} />;
 }
 
-function renderAllLabels(scene: MapScene): ReactNode {
-  return <LabelLayer scene={scene} hasStreetNames />;
-}
-
-/** The edges of a polygon often follow streets, and would cover their names. */
-function renderLandmarkLabels(scene: MapScene): ReactNode {
-  return <LabelLayer scene={scene} hasStreetNames={false} />;
-}
-
 /** The preview's street map: the grid map with central Helsinki, simulated terrain elsewhere, and a world outline when zoomed out. */
 export function PreviewMap({ ref, ...props }: MapViewProps) {
   const { viewCapture } = useServices();
@@ -89,7 +80,7 @@ export function PreviewMap({ ref, ...props }: MapViewProps) {
         }}
         captureView={view => viewCapture.captureView(view)}
         renderBaseLayer={renderBaseLayer}
-        renderLabelLayer={props.polygons?.length ? renderLandmarkLabels : renderAllLabels}
+        renderLabelLayer={scene => <LabelLayer scene={scene} map={props} />}
       />
       <AppText
         variant="small"
@@ -105,7 +96,9 @@ export function PreviewMap({ ref, ...props }: MapViewProps) {
 const styles = StyleSheet.create({
   credit: {
     position: 'absolute',
-    right: spacing.lg,
+    left: spacing.lg,
+    textShadowColor: colors.background,
+    textShadowRadius: 3,
     fontSize: 9,
     lineHeight: 12,
     pointerEvents: 'none',

@@ -3,17 +3,20 @@ import simplify from 'simplify-js';
 import {
   computeWorldSize,
   projectPosition,
+  type ScreenPoint,
   type WorldPoint,
 } from '../../../src/shared/map/geometry/mercator';
 import { toDegrees, toRadians } from '../../../src/shared/utils/geodesy';
 import mapLabels from '../../data/mapLabels.json';
+import { DEFAULT_POSITION } from '../../fakes/fakeLocation';
 import { getRoads } from './mapData';
 
 const LABELED_ROAD_CLASSES = ['primary', 'secondary', 'tertiary', 'street', 'pedestrian'];
 const MIN_LABEL_ZOOM = 14;
 const CHARACTER_WIDTH = 6.6;
-const STRAIGHTNESS_TOLERANCE = 5;
-const MIN_LABEL_GAP = 44;
+const STRAIGHTNESS_TOLERANCE = 7;
+const CANDIDATE_SPACING = 40;
+const MIN_LABEL_GAP = 32;
 const MIN_REPEAT_DISTANCE = 340;
 
 export type CityLabel = { name: string; kind: string; point: WorldPoint; angleDeg: number };
@@ -31,11 +34,11 @@ function listStreetCandidates(worldSize: number): CityLabel[] {
         return [];
       }
       const [deltaX, deltaY] = [to.x - from.x, to.y - from.y];
-      const slotCount = Math.floor(
-        (Math.hypot(deltaX, deltaY) * worldSize) / (name.length * CHARACTER_WIDTH),
-      );
-      return Array.from({ length: slotCount }, (_, slot) => {
-        const fraction = (slot + 0.5) / slotCount;
+      const length = Math.hypot(deltaX, deltaY) * worldSize;
+      const freeLength = length - name.length * CHARACTER_WIDTH;
+      // Candidates alternate to either side of the middle.
+      return Array.from({ length: Math.ceil(freeLength / CANDIDATE_SPACING) }, (_, slot) => {
+        const fraction = 0.5 + (Math.ceil(slot / 2) * (-1) ** slot * CANDIDATE_SPACING) / length;
         const point = { x: from.x + deltaX * fraction, y: from.y + deltaY * fraction };
         return { name, kind: 'street', point, angleDeg: toDegrees(Math.atan(deltaY / deltaX)) };
       });
@@ -43,15 +46,11 @@ function listStreetCandidates(worldSize: number): CityLabel[] {
   });
 }
 
-/** The start, middle and end of a label, in pt. */
-function sampleLabel({ name, point, angleDeg }: CityLabel, worldSize: number): WorldPoint[] {
+/** The start, middle and end of a label that is drawn at `center`. */
+export function sampleLabel({ name, angleDeg }: CityLabel, center: ScreenPoint): ScreenPoint[] {
   return [-0.5, 0, 0.5].map(fraction => ({
-    x:
-      point.x * worldSize +
-      Math.cos(toRadians(angleDeg)) * fraction * name.length * CHARACTER_WIDTH,
-    y:
-      point.y * worldSize +
-      Math.sin(toRadians(angleDeg)) * fraction * name.length * CHARACTER_WIDTH,
+    x: center.x + Math.cos(toRadians(angleDeg)) * fraction * name.length * CHARACTER_WIDTH,
+    y: center.y + Math.sin(toRadians(angleDeg)) * fraction * name.length * CHARACTER_WIDTH,
   }));
 }
 
@@ -62,9 +61,14 @@ function placeLabels(worldSize: number): CityLabel[] {
     point: projectPosition(position),
     angleDeg: 0,
   }));
-  const occupied: { name: string; sample: WorldPoint }[] = [];
+  // The simulated phone's marker starts here.
+  const start = projectPosition(DEFAULT_POSITION);
+  const occupied = [{ name: '', sample: { x: start.x * worldSize, y: start.y * worldSize } }];
   return [...landmarks, ...listStreetCandidates(worldSize)].filter(label => {
-    const samples = sampleLabel(label, worldSize);
+    const samples = sampleLabel(label, {
+      x: label.point.x * worldSize,
+      y: label.point.y * worldSize,
+    });
     const isFree = occupied.every(({ name, sample }) => {
       const minDistance = name === label.name ? MIN_REPEAT_DISTANCE : MIN_LABEL_GAP;
       return samples.every(({ x, y }) => Math.hypot(x - sample.x, y - sample.y) > minDistance);

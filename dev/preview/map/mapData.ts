@@ -64,7 +64,7 @@ export const CITY_OUTLINE = projectRing([
 ]);
 
 const CITY_CENTER = { lat: 60.1716, lon: 24.9443 };
-const CITY_RADIUS_M = 3000;
+const CITY_RADIUS_M = 1800;
 const MAX_WORLD_ZOOM = 11;
 
 export type MapContent = 'world' | 'city' | 'terrain';

@@ -17,7 +17,7 @@ export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 21;
 const DEFAULT_MAX_FIT_ZOOM = 17;
 /** Leaves room for the markers at the outermost points. */
-const FIT_MARGIN = 56;
+const FIT_MARGIN = 48;
 const MAX_FIT_MARGIN_RATIO = 0.16;
 const NORTHERNMOST_Y = projectPosition({ lat: 90, lon: 0 }).y;
 

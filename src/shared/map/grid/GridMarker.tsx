@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { PRESSED_OPACITY } from '../../constants/theme';
+import { PRESSED_OPACITY, radii } from '../../constants/theme';
 import { useLatestRef } from '../../hooks/useLatestRef';
 import type { MapMarker } from '../../services/map';
 import {
@@ -40,7 +40,7 @@ function renderSymbol(marker: MapMarker): ReactElement {
         role="button"
         aria-label={label}
         onPress={marker.onPress}
-        style={({ pressed }) => pressed && styles.pressed}
+        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
         <MarkerSymbol marker={marker} />
       </Pressable>
@@ -117,6 +117,8 @@ export function GridMarker(props: Props) {
 }
 
 const styles = StyleSheet.create({
+  // On Android, gesture-handler passes a tap through a view without a background drawable. A radius creates one.
+  target: { borderRadius: radii.sm },
   pressed: { opacity: PRESSED_OPACITY },
   untouchable: { pointerEvents: 'none' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { toScreenPoint } from '../geometry/camera';
@@ -28,14 +28,20 @@ export function WorldRectangle({
   height,
   children,
 }: Props) {
+  const pixelRatio = PixelRatio.get();
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y } = toScreenPoint(origin, live.value, center);
     const scale = 2 ** (live.value.zoom - zoom);
+    // Edges on whole pixels leave no seam between neighbouring tiles.
+    const snap = (coordinate: number): number => Math.round(coordinate * pixelRatio) / pixelRatio;
+    const [left, top] = [snap(x), snap(y)];
+    const [right, bottom] = [snap(x + width * scale), snap(y + height * scale)];
     return {
       transform: [
-        { translateX: x + (width * (scale - 1)) / 2 },
-        { translateY: y + (height * (scale - 1)) / 2 },
-        { scale },
+        { translateX: (left + right - width) / 2 },
+        { translateY: (top + bottom - height) / 2 },
+        { scaleX: (right - left) / width },
+        { scaleY: (bottom - top) / height },
       ],
     };
   });
