@@ -34,11 +34,13 @@ type WalkOptions = { baseM: number; reliefM: number; startMillis: number | null 
 
 /** Adds elevations, and times at a pace that drops on climbs. */
 export function createWalk(positions: LatLon[], { baseM, reliefM, startMillis }: WalkOptions): GpxPoint[] {
-  const computeElevationM = (index: number): number => baseM + reliefM * computeWave(index / 17, baseM);
+  // Longer walks cross larger hills.
+  const stretch = Math.max(1, positions.length / 500);
+  const computeElevationM = (index: number): number => baseM + reliefM * computeWave(index / (17 * stretch), baseM);
   let elapsedS = 0;
   return positions.map((position, index) => {
     const climbM = computeElevationM(index + 1) - computeElevationM(index);
-    const speedMs = 1.22 - 0.1 * climbM + 0.12 * computeWave(index / 3, 1);
+    const speedMs = 1.22 - 0.1 * climbM + 0.12 * computeWave(index / (3 * stretch), 1);
     elapsedS += computeDistanceM(positions[index - 1] ?? position, position) / speedMs;
     return {
       ...position,

@@ -57,7 +57,7 @@ const LAKE: Sample = [
 ];
 const CIRCUIT = createWalk(createLoop({ lat: 61.18, lon: 26.88 }, 3400, 5), {
   baseM: 112,
-  reliefM: 24,
+  reliefM: 45,
   startMillis: null,
 });
 const ROUTE: Sample = [
@@ -82,14 +82,14 @@ const SHELTERS: Sample = [
 const WEEK: Sample = [
   'Hetta to Pallas and on to Ylläs, the long way over the fells',
   'recorded',
-  createWalkDocument(createTrail({ lat: 68.38, lon: 23.66 }, 165, 144_000, 4), 400, 1480, 30),
+  createWalkDocument(createTrail({ lat: 68.38, lon: 23.66 }, 165, 144_000, 4), 400, 540, 270),
 ];
 const LIBRARY: Sample[] = [
   LAKE,
   [
     'Sipoonkorpi ridge',
     'recorded',
-    createWalkDocument(createTrail({ lat: 60.31, lon: 25.17 }, 45, 11_800, 1), 5, 48, 15),
+    createWalkDocument(createTrail({ lat: 60.31, lon: 25.17 }, 45, 11_800, 1), 5, 48, 30),
   ],
   ['City centre walk', 'recorded', createWalkDocument(WALKING_LOOP, 10, 14, 9)],
   ROUTE,

@@ -27,6 +27,8 @@ import { TrackOptionsButton } from './TrackOptionsButton';
 import { TrackStats } from './TrackStats';
 import { WaypointList } from './WaypointList';
 
+const LOADING_ZOOM = 13;
+
 export function TrackDetail({ track }: { track: TrackSummary }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -73,9 +75,10 @@ export function TrackDetail({ track }: { track: TrackSummary }) {
       map={
         <AppMap
           ref={map}
+          initialCamera={{ center: track.origin, zoom: LOADING_ZOOM }}
           layer={layer}
           showsPosition={false}
-          padding={{ top: headerHeight - spacing.lg, bottom: sheetHeight }}
+          padding={{ top: headerHeight - spacing.sm, right: spacing.lg, bottom: sheetHeight }}
           lines={lines}
           markers={[
             ...createStartMarkers(view?.profile.points[0]),

@@ -10,6 +10,7 @@ import { MapScreen, useMapHeaderHeight } from '../../../core/map/MapScreen';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
 import { MapButton } from '../../../shared/components/IconButton';
 import { MapSheet } from '../../../shared/components/MapSheet';
+import { spacing } from '../../../shared/constants/theme';
 import type { MapHandle, MapLayer } from '../../../shared/services/map';
 import { useTrackSummaries } from '../hooks/useTrackSummaries';
 import { useTrackView } from '../hooks/useTrackView';
@@ -66,7 +67,7 @@ export function TrekkingMap() {
         <AppMap
           ref={map}
           layer={layer}
-          padding={{ top: headerHeight, bottom: sheetHeight }}
+          padding={{ top: headerHeight, right: spacing.xxl, bottom: sheetHeight }}
           lines={lines}
           markers={[...createStartMarkers(path?.lines[0]?.points[0]), ...waypoints.markers]}
           onGesture={() => setCameraMode('free')}

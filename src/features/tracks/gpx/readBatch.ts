@@ -33,7 +33,7 @@ const parser = new XMLParser({
 
 function parseXml(xml: string): XmlNode[] {
   try {
-    return parser.parse(xml, true);
+    return parser.parse(xml);
   } catch {
     throw new GpxError('malformed');
   }
@@ -102,7 +102,7 @@ function readRoute(route: GpxRoute, children: XmlNode[]): void {
   }
 }
 
-/** Validates one batch from `splitXml`, and appends its content to `gpx`. */
+/** Appends the content of one batch from `splitXml` to `gpx`. */
 export function readBatch(gpx: GpxDocument, xml: string): void {
   for (const child of parseXml(xml)[0]?.gpx ?? []) {
     if (child.trk) {

@@ -8,22 +8,31 @@ const MAX_DEPTH = 64;
 /** A batch may end between the children of these elements. */
 const CONTAINER_NAMES = new Set(['gpx', 'trk', 'trkseg', 'rte']);
 
+const SPACE = String.raw`[ \t\r\n]`;
 const NAME = String.raw`[A-Za-z_\u00c0-\uffff][\w.:\u00b7-\uffff-]*`;
-const TEXT = String.raw`[^<&]*(?:&#?\w+;[^<&]*)*`;
-const ATTRIBUTES = String.raw`(?:\s+${NAME}\s*=\s*(?:"[^<"]*"|'[^<']*'))*\s*`;
+const REFERENCE = String.raw`&(?:\w+|#\d+|#x[\da-fA-F]+);`;
+const TEXT = `[^<&]*(?:${REFERENCE}[^<&]*)*`;
+const ATTRIBUTE_VALUE = `${SPACE}*=${SPACE}*(?:"[^<"]*"|'[^<']*')`;
+const ATTRIBUTES = `(?:${SPACE}+${NAME}${ATTRIBUTE_VALUE})*`;
 /** An element with no child elements is one token, which more than halves the token count. */
 const TOKEN_SOURCE = [
-  String.raw`\s*(<(${NAME})${ATTRIBUTES}(?:/>|>${TEXT}</\2\s*>|(>)))`,
-  String.raw`\s*</(${NAME})\s*>`,
-  String.raw`(<!\[CDATA\[[^]*?\]\]>|(?:[^<&]|&#?\w+;)${TEXT})`,
+  String.raw`${SPACE}*(<(${NAME})(${ATTRIBUTES})${SPACE}*(?:/>|>${TEXT}</\2${SPACE}*>|(>)))`,
+  `${SPACE}*</(${NAME})${SPACE}*>`,
+  String.raw`(<!\[CDATA\[[^]*?\]\]>|(?:[^<&]|${REFERENCE})${TEXT})`,
   String.raw`<!--[^]*?-->|<\?[^]*?\?>|<!DOCTYPE[^[>]*>`,
 ].join('|');
+const ATTRIBUTE_VALUE_PATTERN = new RegExp(ATTRIBUTE_VALUE, 'g');
 
 /** A well-formed document with a `gpx` root. `fraction` is how much of the source has been read. */
 export type XmlBatch = { xml: string; fraction: number };
 
 function getLocalName(name: string): string {
   return name.slice(name.indexOf(':') + 1);
+}
+
+function hasRepeatedName(attributes: string): boolean {
+  const names = attributes.replace(ATTRIBUTE_VALUE_PATTERN, '').split(/\s+/);
+  return new Set(names).size < names.length;
 }
 
 function createMalformedError(text: string, offset: number): GpxError {
@@ -45,7 +54,7 @@ function createTokenError(text: string, offset: number): GpxError {
 }
 
 /**
- * Checks the syntax and nesting of `text`, and splits it into small documents that an XML parser can read
+ * Checks that `text` is well-formed, which the XML parser does not, and splits it into small documents that an XML parser can read
  * without blocking the thread. Of each `extensions` subtree only `speed` is kept, as a child of the point.
  */
 export function* splitXml(text: string, batchLength = DEFAULT_BATCH_LENGTH): Generator<XmlBatch> {
@@ -62,18 +71,16 @@ export function* splitXml(text: string, batchLength = DEFAULT_BATCH_LENGTH): Gen
     if (token === null) {
       throw createTokenError(text, offset);
     }
-    const { 1: element, 2: name, 3: isLeftOpen, 4: endName, 5: content } = token;
+    const { 1: element, 2: name, 3: attributes, 4: isLeftOpen, 5: endName, 6: content } = token;
 
     if (name !== undefined) {
-      if (openNames.length === 0) {
-        if (hasRoot) {
-          throw createMalformedError(text, offset);
-        }
-        if (getLocalName(name) !== 'gpx') {
-          throw new GpxError('notGpx', name);
-        }
-        hasRoot = true;
+      if (!hasRoot && getLocalName(name) !== 'gpx') {
+        throw new GpxError('notGpx', name);
       }
+      if ((hasRoot && openNames.length === 0) || (attributes && hasRepeatedName(attributes))) {
+        throw createMalformedError(text, offset);
+      }
+      hasRoot = true;
       if (isLeftOpen && openNames.push(name) > MAX_DEPTH) {
         throw new GpxError('nesting');
       }

@@ -43,7 +43,8 @@ export function useWaypointMarkers(waypoints: GpxPoint[] | undefined) {
       position: waypoint,
       caption:
         nearest.length <= MAX_CAPTIONED_COUNT || waypoint === selected ? waypoint.name : undefined,
-      captionSide: waypoint.lon < meanLon ? 'left' : 'right',
+      // Towards the middle, so that a name does not run off the screen.
+      captionSide: waypoint.lon > meanLon ? 'left' : 'right',
       isGlowing: waypoint === selected,
       accessibilityLabel: getWaypointName(waypoint, index),
       onPress: () => select(waypoint === selected ? undefined : waypoint),

@@ -20,10 +20,12 @@ export async function summarizeDocument(
   const { lines } = listMeasuredLines(gpx);
   const durationS = totals.durationMillis > 0 ? totals.durationMillis / 1000 : null;
   const hasElevation = totals.highestM !== null;
+  const { lat = 0, lon = 0 } = lines[0]?.[0] ?? gpx.waypoints[0] ?? {};
   return {
     ...identity,
     createdAtMillis: Date.now(),
     startMillis,
+    origin: { lat, lon },
     distanceM: totals.distanceM,
     durationS,
     averageSpeedMs: durationS === null ? null : totals.timedDistanceM / durationS,

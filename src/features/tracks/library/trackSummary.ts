@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { latLonSchema } from '../../../shared/utils/schemas';
+
 export const THUMBNAIL_SIZE = 80;
 
 /** Everything that the library shows of a track, so that the list never loads points. */
@@ -10,6 +12,8 @@ export const trackSummarySchema = z.object({
   createdAtMillis: z.number(),
   /** The time of the first track point that has one. */
   startMillis: z.number().nullable(),
+  /** Where the map opens while the points load. */
+  origin: latLonSchema,
   distanceM: z.number(),
   durationS: z.number().nullable(),
   averageSpeedMs: z.number().nullable(),

@@ -22,7 +22,7 @@ export type TrackProfile = {
 
 type TimedDistance = { timeMillis: number; distanceM: number };
 
-/** Returns a function that takes each point of a segment and gives its distance over time. */
+/** Returns a function that takes each point of a segment and gives its distance over time, over the window or since the segment began. */
 function createSpeedEstimator(): (sample: TimedDistance) => number | null {
   const samples: TimedDistance[] = [];
   let startIndex = 0;
@@ -35,7 +35,7 @@ function createSpeedEstimator(): (sample: TimedDistance) => number | null {
     }
     const ageMillis = getAgeMillis(startIndex);
     const distanceM = sample.distanceM - (samples[startIndex] ?? sample).distanceM;
-    return ageMillis >= MIN_SPEED_WINDOW_MILLIS ? (1000 * distanceM) / ageMillis : null;
+    return ageMillis > 0 ? (1000 * distanceM) / ageMillis : null;
   };
 }
 
