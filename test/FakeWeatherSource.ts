@@ -123,7 +123,7 @@ export function createWeatherLayers(): WeatherLayers {
 }
 
 type FakeWeatherOptions = Partial<
-  Pick<FakeWeatherSource, 'weather' | 'layers' | 'errorKind' | 'delayMillis'>
+  Pick<FakeWeatherSource, 'weather' | 'layers' | 'errorKind' | 'isForecastDown' | 'delayMillis'>
 >;
 
 /** Answers with the fixed forecast of `createWeatherCache`, at the requested position. */
@@ -132,6 +132,8 @@ export class FakeWeatherSource implements WeatherSource {
   weather: Partial<WeatherCache> = {};
   layers: WeatherLayers | null = null;
   errorKind: ApiErrorKind | null = null;
+  /** The forecast fails while the alerts work. */
+  isForecastDown = false;
   delayMillis = 0;
   readonly weatherRequests: (LatLon & WeatherRequestOptions)[] = [];
   readonly alertRequests: (LatLon & WeatherRequestOptions)[] = [];
@@ -143,6 +145,9 @@ export class FakeWeatherSource implements WeatherSource {
   async getWeather({ lat, lon }: LatLon, options: WeatherRequestOptions): Promise<WeatherCache> {
     this.weatherRequests.push({ lat, lon, ...options });
     await this.simulateNetwork();
+    if (this.isForecastDown) {
+      throw new ApiError('serverError');
+    }
     return createWeatherCache({ lat, lon, ...this.weather });
   }
 

@@ -155,6 +155,10 @@ export const scenarios: Record<string, Scenario> = {
     },
   },
   failed: { routes: WEATHER, configure: serveWith({ errorKind: 'serverError' }) },
+  failedWithAlert: {
+    routes: WEATHER,
+    configure: serveWith({ isForecastDown: true, weather: { alerts: [WIND_ALERT] } }),
+  },
   refused: { routes: WEATHER, configure: serveWith({ errorKind: 'refused' }) },
   locationDenied: { routes: WEATHER, configure: blockLocation },
   locationDeniedCached: {
@@ -177,7 +181,7 @@ export const scenarios: Record<string, Scenario> = {
   mapTemperature: {
     routes: MAP,
     configure: serve({}),
-    steps: [{ press: 'Temperature' }, { waitMillis: 1500 }],
+    steps: [{ waitMillis: 1500 }, { press: 'Temperature' }, { waitMillis: 1500 }],
   },
   mapLoading: { routes: MAP, configure: serveWith({ delayMillis: HOUR_MILLIS }) },
   mapOffline: { routes: MAP, configure: goOffline },

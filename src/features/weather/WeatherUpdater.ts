@@ -2,10 +2,11 @@ import type { StoreApi } from 'zustand';
 
 import { type AppRuntime, definePerRuntime } from '../../core/runtime/appRuntime';
 import { type ApiErrorKind, getApiErrorKind } from '../../shared/api/apiError';
-import type { WeatherCache } from '../../shared/services/weatherSource';
 import { createMemoryStore } from '../../shared/storage/createMemoryStore';
 import type { LatLon } from '../../shared/types/geo';
+import { selectLatestAlerts } from '../../store/weatherStore';
 import { getWeatherPreferences } from './store';
+import { applyAlertReport, applyForecast } from './utils/applyAnswer';
 import { DAY_MILLIS, isOlderThan, MINUTE_MILLIS } from './utils/durations';
 import { isSameArea } from './utils/forecast';
 
@@ -16,100 +17,97 @@ const MAX_FORECAST_AGE_MILLIS = 30 * MINUTE_MILLIS;
 const ALERT_POLL_MILLIS = 5 * MINUTE_MILLIS;
 const RETRY_DELAY_MILLIS = MINUTE_MILLIS;
 
-type UpdateState = {
-  /** Why the latest request for the forecast failed. */
-  errorKind: ApiErrorKind | null;
-  /** The latest request, which keeps a failing or outdated server from being asked at every fix. */
-  lastAttempt: { position: LatLon; countryCode: string | null; time: string } | null;
-};
+type Scope = 'forecast' | 'alerts';
+type Attempt = { position: LatLon; countryCode: string | null; time: string };
 
 /** Keeps the weather cache up to date, with one request at a time. */
 export class WeatherUpdater {
-  readonly state: StoreApi<UpdateState>;
+  /** Why the latest request for the forecast failed. */
+  readonly state: StoreApi<{ errorKind: ApiErrorKind | null }>;
+  /** They keep a failing or outdated server from being asked at every fix. */
+  private readonly lastAttempts = new Map<Scope, Attempt>();
   private pendingRequest: Promise<void> | null = null;
-  /** Incremented to discard the answer to the pending request. */
-  private generation = 0;
 
   constructor(private readonly runtime: AppRuntime) {
-    this.state = createMemoryStore<UpdateState>(runtime.persistence, {
+    this.state = createMemoryStore<{ errorKind: ApiErrorKind | null }>(runtime.persistence, {
       errorKind: null,
-      lastAttempt: null,
     });
-    runtime.persistence.addEraseListener(() => this.discardPendingRequest());
+    runtime.persistence.addEraseListener(() => this.resetAttempts());
   }
 
   /** The latest fix, else the last position that was stored. */
   getPosition(): LatLon | null {
     const { location, weather } = this.runtime.stores;
-    return (
-      location.getState().fix ??
-      getWeatherPreferences(this.runtime).getState().lastPosition ??
-      weather.getState().cache
-    );
+    const { lastPosition } = getWeatherPreferences(this.runtime).getState();
+    return location.getState().fix ?? lastPosition ?? selectLatestAlerts(weather.getState());
   }
 
   /** Requests the forecast whatever its age. It never rejects. */
-  refresh(): Promise<void> {
-    return this.runRequest('forecast');
+  async refresh(): Promise<void> {
+    await this.pendingRequest;
+    await this.runRequest('forecast');
   }
 
-  /** Requests the forecast when it is too old or too far away, else the alerts when asked for and due. */
+  /** Requests the forecast when it is too old or too far away. Alerts are polled even while that fails. */
   async refreshIfDue({ includesAlerts }: { includesAlerts: boolean }): Promise<void> {
-    const position = this.getPosition();
-    if (this.pendingRequest || position === null || this.wasJustAttempted(position)) {
-      await this.pendingRequest;
-    } else if (this.isForecastDue(position)) {
+    await this.pendingRequest;
+    if (this.isDue('forecast')) {
       await this.runRequest('forecast');
-    } else if (includesAlerts && this.areAlertsDue()) {
+    }
+    if (includesAlerts && this.isDue('alerts')) {
       await this.runRequest('alerts');
     }
   }
 
-  allowImmediateRetry(): void {
-    this.state.setState({ lastAttempt: null });
-  }
-
-  discardPendingRequest(): void {
-    this.generation += 1;
+  /** Allows the next request at once, and discards the answer to a pending one. */
+  resetAttempts(): void {
+    this.lastAttempts.clear();
   }
 
   private getCountryCode(): string | null {
     return this.runtime.stores.settings.getState().countryCode;
   }
 
-  private wasJustAttempted(position: LatLon): boolean {
-    const { lastAttempt } = this.state.getState();
-    return (
-      lastAttempt !== null &&
-      lastAttempt.countryCode === this.getCountryCode() &&
-      isSameArea(lastAttempt.position, position) &&
-      !isOlderThan(lastAttempt.time, RETRY_DELAY_MILLIS, Date.now())
-    );
-  }
-
-  private isForecastDue(position: LatLon): boolean {
+  private isDue(scope: Scope): boolean {
+    const position = this.getPosition();
+    if (position === null || this.wasJustAttempted(scope, position)) {
+      return false;
+    }
     const { refusal } = getWeatherPreferences(this.runtime).getState();
     if (refusal) {
-      return (
+      const hasLapsed =
         refusal.countryCode !== this.getCountryCode() ||
-        isOlderThan(refusal.refusedAt, DAY_MILLIS, Date.now())
+        isOlderThan(refusal.refusedAt, DAY_MILLIS, Date.now());
+      return hasLapsed && scope === 'forecast';
+    }
+    const state = this.runtime.stores.weather.getState();
+    if (scope === 'forecast') {
+      const { cache } = state;
+      return (
+        !cache ||
+        !isSameArea(cache, position) ||
+        isOlderThan(cache.fetchedAt, MAX_FORECAST_AGE_MILLIS, Date.now())
       );
     }
-    const { cache } = this.runtime.stores.weather.getState();
+    const alerts = selectLatestAlerts(state);
     return (
-      cache === null ||
-      !isSameArea(cache, position) ||
-      isOlderThan(cache.fetchedAt, MAX_FORECAST_AGE_MILLIS, Date.now())
+      !alerts ||
+      !isSameArea(alerts, position) ||
+      isOlderThan(state.alertsCheckedAt, ALERT_POLL_MILLIS, Date.now())
     );
   }
 
-  private areAlertsDue(): boolean {
-    const { refusal } = getWeatherPreferences(this.runtime).getState();
-    const { alertsCheckedAt } = this.runtime.stores.weather.getState();
-    return refusal === null && isOlderThan(alertsCheckedAt, ALERT_POLL_MILLIS, Date.now());
+  private wasJustAttempted(scope: Scope, position: LatLon): boolean {
+    const attempt = this.lastAttempts.get(scope);
+    return (
+      attempt !== undefined &&
+      attempt.countryCode === this.getCountryCode() &&
+      isSameArea(attempt.position, position) &&
+      !isOlderThan(attempt.time, RETRY_DELAY_MILLIS, Date.now())
+    );
   }
 
-  private async runRequest(scope: 'forecast' | 'alerts'): Promise<void> {
+  private async runRequest(scope: Scope): Promise<void> {
     const position = this.getPosition();
     if (position !== null && this.runtime.stores.device.getState().isOnline) {
       this.pendingRequest ??= this.sendRequest(scope, position).finally(
@@ -119,50 +117,54 @@ export class WeatherUpdater {
     await this.pendingRequest;
   }
 
-  private async sendRequest(scope: 'forecast' | 'alerts', { lat, lon }: LatLon): Promise<void> {
-    const { services, stores } = this.runtime;
-    const { generation } = this;
-    const position = { lat, lon };
-    const countryCode = this.getCountryCode();
-    const time = new Date().toISOString();
-    const { cache } = stores.weather.getState();
-    this.state.setState({ lastAttempt: { position, countryCode, time } });
+  private async sendRequest(scope: Scope, { lat, lon }: LatLon): Promise<void> {
+    const { weatherSource } = this.runtime.services;
+    const { weather } = this.runtime.stores;
+    const preferences = getWeatherPreferences(this.runtime);
+    const attempt = {
+      position: { lat, lon },
+      countryCode: this.getCountryCode(),
+      time: new Date().toISOString(),
+    };
+    const { position, countryCode, time } = attempt;
+    const isDiscarded = (): boolean => this.lastAttempts.get(scope) !== attempt;
+    this.lastAttempts.set(scope, attempt);
     try {
-      const answer =
-        scope === 'alerts' && cache
-          ? { ...cache, ...(await services.weatherSource.getAlerts(position, { countryCode })) }
-          : await services.weatherSource.getWeather(position, { countryCode });
-      if (generation === this.generation) {
-        await this.storeAnswer(keepKnownAlerts(answer, cache), time);
+      const change =
+        scope === 'forecast'
+          ? applyForecast(
+              weather.getState(),
+              await weatherSource.getWeather(position, { countryCode }),
+            )
+          : applyAlertReport(
+              weather.getState(),
+              await weatherSource.getAlerts(position, { countryCode }),
+              position,
+            );
+      if (!isDiscarded()) {
+        this.setForecastError(scope, null);
+        await Promise.all([
+          weather.update({ ...change, alertsCheckedAt: time }),
+          preferences.getState().refusal && preferences.update({ refusal: null }),
+        ]);
       }
     } catch (error) {
       const errorKind = getApiErrorKind(error);
-      if (generation === this.generation && errorKind === 'refused') {
-        await getWeatherPreferences(this.runtime).update({
-          refusal: { countryCode, refusedAt: time },
-        });
-      } else if (generation === this.generation && scope === 'forecast') {
-        this.state.setState({ errorKind });
+      if (isDiscarded()) {
+        return;
+      }
+      this.setForecastError(scope, errorKind);
+      if (errorKind === 'refused') {
+        await preferences.update({ refusal: { countryCode, refusedAt: time } });
       }
     }
   }
 
-  private async storeAnswer(cache: WeatherCache, alertsCheckedAt: string): Promise<void> {
-    const preferences = getWeatherPreferences(this.runtime);
-    this.state.setState({ errorKind: null });
-    await Promise.all([
-      this.runtime.stores.weather.update({ cache, alertsCheckedAt }),
-      preferences.getState().refusal && preferences.update({ refusal: null }),
-    ]);
+  private setForecastError(scope: Scope, errorKind: ApiErrorKind | null): void {
+    if (scope === 'forecast') {
+      this.state.setState({ errorKind });
+    }
   }
-}
-
-/** A server that cannot read its alerts lists none, which does not end the ones that the phone has. */
-function keepKnownAlerts(answer: WeatherCache, previous: WeatherCache | null): WeatherCache {
-  const isUnknown = answer.alertStatus === 'failing' && answer.alerts.length === 0;
-  return isUnknown && previous && isSameArea(answer, previous)
-    ? { ...answer, alerts: previous.alerts }
-    : answer;
 }
 
 export const getWeatherUpdater = definePerRuntime(runtime => new WeatherUpdater(runtime));

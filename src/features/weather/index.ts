@@ -27,5 +27,5 @@ export const weatherFeature: FeatureModule = {
     WeatherMap: { getComponent: () => WeatherMapScreen },
   },
   start: startWeather,
-  deleteData: async runtime => getWeatherUpdater(runtime).discardPendingRequest(),
+  deleteData: async runtime => getWeatherUpdater(runtime).resetAttempts(),
 };

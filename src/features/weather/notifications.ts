@@ -5,8 +5,10 @@ import {
 } from '../../core/runtime/appRuntime';
 import { getFormatter } from '../../core/runtime/useFormatter';
 import { i18n } from '../../i18n';
-import type { WeatherAlert, WeatherCache } from '../../shared/services/weatherSource';
+import type { AreaAlerts, WeatherAlert, WeatherCache } from '../../shared/services/weatherSource';
+import type { LatLon } from '../../shared/types/geo';
 import { createSerialQueue } from '../../shared/utils/serialQueue';
+import { selectLatestAlerts, type WeatherState } from '../../store/weatherStore';
 import { getWeatherPreferences } from './store';
 import { getAlertExpiryMillis, getAlertTitle, isSevere, listActiveAlerts } from './utils/alerts';
 import { DAY_MILLIS, HOUR_MILLIS, isOlderThan } from './utils/durations';
@@ -24,23 +26,28 @@ const MAX_RAIN_FORECAST_AGE_MILLIS = 6 * HOUR_MILLIS;
 /** Checks run one at a time, so that two of them cannot both find the same thing unannounced. */
 const getQueue = definePerRuntime(createSerialQueue);
 
-/** Runs `check` on the cache, unless that is for another area or notifications are not allowed. */
-function runCheck(
+/** Runs `check` on the selected data, unless that is for another area or notifications are not allowed. */
+function runCheck<Data extends LatLon>(
   runtime: AppRuntime,
-  check: (cache: WeatherCache, nowMillis: number) => Promise<void>,
+  select: (state: WeatherState) => Data | null,
+  check: (data: Data, nowMillis: number) => Promise<void>,
 ): Promise<void> {
   return getQueue(runtime)(async () => {
     const permission = await runtime.services.permissions.check('notifications');
-    const { cache } = runtime.stores.weather.getState();
+    const data = select(runtime.stores.weather.getState());
     const position = getWeatherUpdater(runtime).getPosition();
-    if (permission === 'granted' && cache && position && isSameArea(cache, position)) {
-      await check(cache, Date.now());
+    if (permission === 'granted' && data && position && isSameArea(data, position)) {
+      await check(data, Date.now());
     }
   });
 }
 
+function selectCache(state: WeatherState): WeatherCache | null {
+  return state.cache;
+}
+
 export function notifyOfRain(runtime: AppRuntime): Promise<void> {
-  return runCheck(runtime, async (cache, nowMillis) => {
+  return runCheck(runtime, selectCache, async (cache, nowMillis) => {
     const preferences = getWeatherPreferences(runtime);
     const { enabled, lastNotifiedAt } = preferences.getState().rainAlert;
     const hour = findLikelyPrecipitation(cache, nowMillis, RAIN_WINDOW_MILLIS);
@@ -69,9 +76,9 @@ export function notifyOfRain(runtime: AppRuntime): Promise<void> {
 
 /** An alert notifies once, and once more if it is raised from severe to extreme. */
 export function notifyOfSevereAlerts(runtime: AppRuntime): Promise<void> {
-  return runCheck(runtime, async (cache, nowMillis) => {
+  return runCheck(runtime, selectLatestAlerts, async (report, nowMillis) => {
     const preferences = getWeatherPreferences(runtime);
-    for (const alert of listActiveAlerts(cache, nowMillis).filter(isSevere)) {
+    for (const alert of listActiveAlerts(report, nowMillis).filter(isSevere)) {
       const { enabled, notified } = preferences.getState().severeAlert;
       if (!enabled) {
         return;
@@ -84,7 +91,7 @@ export function notifyOfSevereAlerts(runtime: AppRuntime): Promise<void> {
       };
       const isNews = record.isExtreme !== previous?.isExtreme;
       if (isNews) {
-        await showAlertNotification(runtime, cache, alert);
+        await showAlertNotification(runtime, report, alert);
       }
       if (isNews || record.expiryMillis !== previous?.expiryMillis) {
         // Records outlast their alerts, because an issuer can extend one that has just expired.
@@ -101,10 +108,10 @@ export function notifyOfSevereAlerts(runtime: AppRuntime): Promise<void> {
 
 function showAlertNotification(
   runtime: AppRuntime,
-  cache: WeatherCache,
+  report: AreaAlerts,
   alert: WeatherAlert,
 ): Promise<void> {
-  const format = createForecastFormatter(getFormatter(runtime), cache, Date.now());
+  const format = createForecastFormatter(getFormatter(runtime), report, Date.now());
   return runtime.services.notifications.showNotification('severeWeather', {
     id: ALERT_NOTIFICATION_PREFIX + alert.id,
     title: getAlertTitle(alert),

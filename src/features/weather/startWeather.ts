@@ -104,7 +104,7 @@ function startForegroundPolling(runtime: AppRuntime): void {
 
   device.subscribe(({ isOnline }, previous) => {
     if (isOnline && !previous.isOnline) {
-      updater.allowImmediateRetry();
+      updater.resetAttempts();
     }
     restartPolling();
   });

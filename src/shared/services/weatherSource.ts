@@ -45,14 +45,17 @@ const forecastDaySchema = z.object({
   precipProb: readingSchema,
 });
 
-export const weatherCacheSchema = z.object({
-  ...latLonSchema.shape,
-  ...alertReportSchema.shape,
-  /** When the server received the forecast from its provider. */
-  fetchedAt: instantSchema,
+const forecastAreaSchema = latLonSchema.extend({
   townName: z.string().nullable(),
   timeZone: z.string(),
   utcOffsetS: z.number(),
+});
+
+export const areaAlertsSchema = forecastAreaSchema.extend(alertReportSchema.shape);
+
+export const weatherCacheSchema = areaAlertsSchema.extend({
+  /** When the server received the forecast from its provider. */
+  fetchedAt: instantSchema,
   current: z.object({
     tempC: readingSchema,
     feelsC: readingSchema,
@@ -92,6 +95,8 @@ export const weatherLayersSchema = z.object({
 
 export type WeatherAlert = z.infer<typeof weatherAlertSchema>;
 export type AlertReport = z.infer<typeof alertReportSchema>;
+export type ForecastArea = z.infer<typeof forecastAreaSchema>;
+export type AreaAlerts = z.infer<typeof areaAlertsSchema>;
 export type ForecastHour = z.infer<typeof forecastHourSchema>;
 export type ForecastDay = z.infer<typeof forecastDaySchema>;
 export type WeatherCache = z.infer<typeof weatherCacheSchema>;

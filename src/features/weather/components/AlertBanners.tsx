@@ -1,30 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../../core/runtime/RuntimeContext';
 import { AppText } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Icon } from '../../../shared/components/Icon';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { describeAge } from '../../../shared/utils/describe';
-import type { Forecast } from '../hooks/useForecast';
-import { getAlertIcon, getAlertTitle, getAlertTone, listActiveAlerts } from '../utils/alerts';
+import { useAlerts } from '../hooks/useAlerts';
+import { getAlertIcon, getAlertTitle, getAlertTone } from '../utils/alerts';
 import { isOlderThan, MINUTE_MILLIS } from '../utils/durations';
 
 /** Three missed polls. */
 const MAX_CHECK_AGE_MILLIS = 15 * MINUTE_MILLIS;
 
-export function AlertBanners({ forecast: { cache, nowMillis, format } }: { forecast: Forecast }) {
+export function AlertBanners() {
   const navigation = useAppNavigation();
-  return listActiveAlerts(cache, nowMillis).map(alert => (
+  const report = useAlerts();
+  return report?.alerts.map(alert => (
     <View key={alert.id} style={styles.bannerBackground}>
       <Banner
         tone={getAlertTone(alert)}
         icon={getAlertIcon(alert)}
         title={getAlertTitle(alert)}
-        message={format.summarizeAlert(alert)}
+        message={report.format.summarizeAlert(alert)}
         onPress={() => navigation.navigate('WeatherAlert', { alertId: alert.id })}
       />
     </View>
@@ -32,11 +31,13 @@ export function AlertBanners({ forecast: { cache, nowMillis, format } }: { forec
 }
 
 /** Says when the absence of a banner does not mean that there is no warning. */
-export function AlertStatusNote({ forecast: { cache, nowMillis } }: { forecast: Forecast }) {
+export function AlertStatusNote() {
   const { t } = useTranslation();
-  const checkedAt =
-    useStore(useRuntime().stores.weather, state => state.alertsCheckedAt) ?? cache.fetchedAt;
-  const { alertStatus } = cache;
+  const report = useAlerts();
+  if (!report?.checkedAt) {
+    return null;
+  }
+  const { alertStatus, checkedAt, nowMillis } = report;
   if (alertStatus === 'ok' && !isOlderThan(checkedAt, MAX_CHECK_AGE_MILLIS, nowMillis)) {
     return null;
   }

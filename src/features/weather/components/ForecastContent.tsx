@@ -39,15 +39,15 @@ export function ForecastContent({ forecast, isUpdateFailing }: Props) {
           message={t(isElsewhere ? 'weather.savedElsewhere' : 'weather.saved', labelValues)}
         />
       )}
-      <AlertBanners forecast={forecast} />
-      <AlertStatusNote forecast={forecast} />
+      <AlertBanners />
+      <AlertStatusNote />
       <CurrentConditions
         forecast={forecast}
         caption={isSavedCopy ? format.townName : t('weather.townUpdated', labelValues)}
       />
       <HourlyCard forecast={forecast} />
       <DailyCard forecast={forecast} />
-      <IndexCards cache={cache} />
+      <IndexCards forecast={forecast} />
       <WeatherActions areAlertsCovered={cache.alertStatus !== 'notCovered'} />
       <Attributions attributions={cache.attributions} />
     </>

@@ -157,7 +157,7 @@ export function HourlyCard({ forecast }: { forecast: Forecast }) {
     <Card variant="list">
       <CardHeading
         title={t(format.isPhoneTimeZone ? 'weather.hourly.title' : 'weather.hourly.localTitle')}
-        note={format.describeOutlook()}
+        note={format.describeOutlook(cache)}
         noteColor={colors.rain}
         style={styles.heading}
       />

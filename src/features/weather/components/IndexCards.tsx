@@ -6,7 +6,9 @@ import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Readout } from '../../../shared/components/Readout';
 import { colors, spacing } from '../../../shared/constants/theme';
-import type { WeatherCache } from '../../../shared/services/weatherSource';
+import { describeAge } from '../../../shared/utils/describe';
+import type { Forecast } from '../hooks/useForecast';
+import { hasRecentConditions } from '../utils/forecast';
 import { AQI_BANDS, classifyIndex, type IndexBand, UV_BANDS } from '../utils/indexes';
 import { CardHeading } from './CardHeading';
 import { GradientBar } from './GradientBar';
@@ -43,8 +45,14 @@ function IndexCard({ title, value, bands, reading }: CardProps) {
   );
 }
 
-export function IndexCards({ cache: { aqi, aqiScale, uv } }: { cache: WeatherCache }) {
+export function IndexCards({ forecast: { cache, nowMillis } }: { forecast: Forecast }) {
   const { t } = useTranslation();
+  const { aqi, aqiScale, uv } = cache;
+  // Last night's UV index must not read as today's advice.
+  const ageNote = hasRecentConditions(cache, nowMillis)
+    ? null
+    : t('weather.readingAge', { age: describeAge(nowMillis - Date.parse(cache.fetchedAt)) });
+
   const aqiBand = aqi === null ? null : classifyIndex(aqi, AQI_BANDS[aqiScale]);
   const uvBand = uv === null ? null : classifyIndex(uv, UV_BANDS);
   return (
@@ -57,7 +65,7 @@ export function IndexCards({ cache: { aqi, aqiScale, uv } }: { cache: WeatherCac
           aqiBand && {
             label: t(`weather.airQuality.bands.${aqiBand.name}`),
             fraction: aqiBand.fraction,
-            note: t(`weather.airQuality.scales.${aqiScale}`),
+            note: [t(`weather.airQuality.scales.${aqiScale}`), ageNote].filter(Boolean).join('\n'),
           }
         }
       />
@@ -69,11 +77,13 @@ export function IndexCards({ cache: { aqi, aqiScale, uv } }: { cache: WeatherCac
           uvBand && {
             label: t(`weather.uv.bands.${uvBand.name}`),
             fraction: uvBand.fraction,
-            note: t(
-              uvBand.name === 'low'
-                ? 'weather.uv.protectionNotNeeded'
-                : 'weather.uv.protectionNeeded',
-            ),
+            note:
+              ageNote ??
+              t(
+                uvBand.name === 'low'
+                  ? 'weather.uv.protectionNotNeeded'
+                  : 'weather.uv.protectionNeeded',
+              ),
           }
         }
       />

@@ -22,7 +22,7 @@ function summarizePrecipitation({ cache, format }: Forecast): Summary | null {
   const title = isDryCode(code)
     ? i18n.t('weather.map.dryNow')
     : i18n.t('weather.map.conditionNow', { condition: describeWeatherCode(code) });
-  return { title, detail: format.describeOutlook() };
+  return { title, detail: format.describeOutlook(cache) };
 }
 
 function summarizeTemperature({ cache, nowMillis, format }: Forecast): Summary | null {

@@ -9,7 +9,7 @@ import type { WeatherCache } from '../../../shared/services/weatherSource';
 import { isSameArea } from '../utils/forecast';
 import { createForecastFormatter, type ForecastFormatter } from '../utils/forecastFormatter';
 
-const CLOCK_INTERVAL_MILLIS = 30_000;
+export const CLOCK_INTERVAL_MILLIS = 30_000;
 
 export type Forecast = {
   cache: WeatherCache;

@@ -16,15 +16,9 @@ import type { ScreenProps } from '../../../shared/types/navigation';
 import { MISSING_VALUE } from '../../../shared/utils/formatter';
 import { AlertStatusNote } from '../components/AlertBanners';
 import { CardHeading } from '../components/CardHeading';
-import { useForecast } from '../hooks/useForecast';
+import { useAlerts } from '../hooks/useAlerts';
 import { useWeatherUpdates } from '../hooks/useWeatherUpdates';
-import {
-  getAlertIcon,
-  getAlertTitle,
-  getAlertTone,
-  listActiveAlerts,
-  unwrapLines,
-} from '../utils/alerts';
+import { getAlertIcon, getAlertTitle, getAlertTone, unwrapLines } from '../utils/alerts';
 import type { ForecastFormatter } from '../utils/forecastFormatter';
 
 function TimeStat({
@@ -61,15 +55,11 @@ function TextCard({ title, text }: { title: string; text: string }) {
 export function WeatherAlertScreen({ route, navigation }: ScreenProps<'WeatherAlert'>) {
   const { t } = useTranslation();
   useWeatherUpdates({ includesAlerts: true });
-  const forecast = useForecast();
-  const alert =
-    forecast &&
-    listActiveAlerts(forecast.cache, forecast.nowMillis).find(
-      ({ id }) => id === route.params.alertId,
-    );
+  const report = useAlerts();
+  const alert = report?.alerts.find(({ id }) => id === route.params.alertId);
   const title = t('weather.alerts.title');
 
-  if (!forecast || !alert) {
+  if (!report || !alert) {
     return (
       <Screen
         title={title}
@@ -90,7 +80,7 @@ export function WeatherAlertScreen({ route, navigation }: ScreenProps<'WeatherAl
     );
   }
   const tone = getAlertTone(alert);
-  const hasStarted = Date.parse(alert.start) <= forecast.nowMillis;
+  const hasStarted = Date.parse(alert.start) <= report.nowMillis;
   return (
     <Screen
       title={title}
@@ -111,15 +101,11 @@ export function WeatherAlertScreen({ route, navigation }: ScreenProps<'WeatherAl
           />
         </View>
       </View>
-      <AlertStatusNote forecast={forecast} />
+      <AlertStatusNote />
       <Card>
         <StatRow>
-          <TimeStat
-            label={t('weather.alerts.starts')}
-            time={alert.start}
-            format={forecast.format}
-          />
-          <TimeStat label={t('weather.alerts.ends')} time={alert.end} format={forecast.format} />
+          <TimeStat label={t('weather.alerts.starts')} time={alert.start} format={report.format} />
+          <TimeStat label={t('weather.alerts.ends')} time={alert.end} format={report.format} />
         </StatRow>
       </Card>
       <TextCard title={t('weather.alerts.instruction')} text={alert.instruction} />
@@ -129,7 +115,7 @@ export function WeatherAlertScreen({ route, navigation }: ScreenProps<'WeatherAl
           icon="map-marker-radius-outline"
           tint={colors.tintSky}
           title={t('weather.alerts.area')}
-          subtitle={alert.area || forecast.format.townName}
+          subtitle={alert.area || report.format.townName}
           isMultiline
         />
         {alert.sender !== '' && (

@@ -14,6 +14,7 @@ import { InlineState } from '../../../shared/components/InlineState';
 import { Screen } from '../../../shared/components/Screen';
 import { colors } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { AlertBanners } from '../components/AlertBanners';
 import { ForecastContent } from '../components/ForecastContent';
 import { useForecast } from '../hooks/useForecast';
 import { useWeatherUpdates } from '../hooks/useWeatherUpdates';
@@ -54,6 +55,7 @@ function NoForecastScreen({ isRetrying, onRetry }: NoForecastProps) {
         )
       }
     >
+      <AlertBanners />
       <FullState
         icon={cause === 'offline' ? 'cloud-off-outline' : 'cloud-alert-outline'}
         color={colors.tintSky}

@@ -1,5 +1,5 @@
 import type { Tone } from '../../../shared/constants/theme';
-import type { WeatherAlert, WeatherCache } from '../../../shared/services/weatherSource';
+import type { AlertReport, WeatherAlert } from '../../../shared/services/weatherSource';
 import type { IconName } from '../../../shared/types/icon';
 import { DAY_MILLIS } from './durations';
 
@@ -8,8 +8,8 @@ export function getAlertExpiryMillis(alert: WeatherAlert): number {
   return alert.end === null ? Date.parse(alert.start) + DAY_MILLIS : Date.parse(alert.end);
 }
 
-export function listActiveAlerts(cache: WeatherCache, nowMillis: number): WeatherAlert[] {
-  return cache.alerts.filter(alert => getAlertExpiryMillis(alert) > nowMillis);
+export function listActiveAlerts({ alerts }: AlertReport, nowMillis: number): WeatherAlert[] {
+  return alerts.filter(alert => getAlertExpiryMillis(alert) > nowMillis);
 }
 
 export function isSevere(alert: WeatherAlert): boolean {

@@ -1,4 +1,5 @@
 import type {
+  ForecastArea,
   ForecastDay,
   ForecastHour,
   WeatherCache,
@@ -28,8 +29,8 @@ export function listUpcomingHours(cache: WeatherCache, nowMillis: number): Forec
 }
 
 /** The date at the forecast's position, as YYYY-MM-DD. The provider divides days by this same offset. */
-export function getLocalDate(cache: WeatherCache, timeMillis: number): string {
-  return new Date(timeMillis + cache.utcOffsetS * 1000).toISOString().slice(0, 10);
+export function getLocalDate(area: ForecastArea, timeMillis: number): string {
+  return new Date(timeMillis + area.utcOffsetS * 1000).toISOString().slice(0, 10);
 }
 
 export function listUpcomingDays(cache: WeatherCache, nowMillis: number): ForecastDay[] {

@@ -1,5 +1,6 @@
 import { i18n } from '../../../i18n';
 import type {
+  ForecastArea,
   ForecastHour,
   WeatherAlert,
   WeatherCache,
@@ -20,10 +21,10 @@ export function formatTemperature(formatter: Formatter, tempC: number | null): s
     : `${formatter.formatQuantity('temperature', tempC).value}°`;
 }
 
-/** Words and figures for one forecast at `nowMillis`. Times are in the forecast's time zone. */
+/** Words and figures for one area at `nowMillis`. Times are in the area's time zone. */
 export function createForecastFormatter(
   formatter: Formatter,
-  cache: WeatherCache,
+  area: ForecastArea,
   nowMillis: number,
 ) {
   function formatLocal(
@@ -31,10 +32,10 @@ export function createForecastFormatter(
     format: (timeMillis: number, timeZone: string) => string,
   ): string {
     try {
-      return format(timeMillis, cache.timeZone);
+      return format(timeMillis, area.timeZone);
     } catch {
       // A phone with an old time zone database throws for a new name, such as Europe/Kyiv.
-      return format(timeMillis + cache.utcOffsetS * 1000, 'UTC');
+      return format(timeMillis + area.utcOffsetS * 1000, 'UTC');
     }
   }
 
@@ -54,7 +55,7 @@ export function createForecastFormatter(
   }
 
   function formatTimeWithDay(time: string): string {
-    const isToday = getLocalDate(cache, Date.parse(time)) === getLocalDate(cache, nowMillis);
+    const isToday = getLocalDate(area, Date.parse(time)) === getLocalDate(area, nowMillis);
     return isToday
       ? formatTime(time)
       : `${formatLocalDate(time, { weekday: 'short' })} ${formatTime(time)}`;
@@ -69,7 +70,7 @@ export function createForecastFormatter(
       : i18n.t(`weather.outlook.${kind}From`, { time: formatHour(hour.time) });
   }
 
-  function describeOutlook(): string | null {
+  function describeOutlook(cache: WeatherCache): string | null {
     const hour = findLikelyPrecipitation(cache, nowMillis, OUTLOOK_WINDOW_MILLIS);
     return hour ? describePrecipitation(hour) : null;
   }
@@ -104,8 +105,8 @@ export function createForecastFormatter(
   const now = new Date(nowMillis).toISOString();
   return {
     townName:
-      cache.townName ??
-      `${formatter.formatNumber(cache.lat, 2)}°, ${formatter.formatNumber(cache.lon, 2)}°`,
+      area.townName ??
+      `${formatter.formatNumber(area.lat, 2)}°, ${formatter.formatNumber(area.lon, 2)}°`,
     isPhoneTimeZone: formatTime(now) === formatter.formatTime(nowMillis),
     formatTime,
     formatHour,

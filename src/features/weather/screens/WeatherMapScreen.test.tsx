@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeWeatherSource } from '../../../../test/FakeWeatherSource';
+import { advanceTimers, ANIMATION_MILLIS, renderApp, runEvent } from '../../../../test/renderApp';
+
+beforeEach(() => jest.setSystemTime(Date.parse('2027-01-15T12:30:00Z')));
+
+async function openMap(sourceOptions = {}, renderOptions = {}) {
+  const weatherSource = new FakeWeatherSource(sourceOptions);
+  const app = await renderApp({ route: 'WeatherMap', weatherSource, ...renderOptions });
+  await app.emitFix();
+  await advanceTimers(ANIMATION_MILLIS);
+  return { ...app, weatherSource };
+}
+
+function listTexts(pattern) {
+  return screen.getAllByText(pattern).map(text => text.props.children[0]);
+}
+
+it('opens with the precipitation overlay and its time', async () => {
+  const { phone } = await openMap();
+
+  expect(phone.map.props.tileOverlay?.urlTemplate).toContain('/precipitation/');
+  expect(screen.getByText('Forecast for 14:00')).toBeOnTheScreen();
+});
+
+it('switches the overlay and the legend to temperature', async () => {
+  const { phone, user } = await openMap({}, { settings: { units: 'imperial' } });
+
+  await user.press(screen.getByRole('radio', { name: 'Temperature' }));
+
+  expect(phone.map.props.tileOverlay?.urlTemplate).toContain('/temperature/');
+  expect(listTexts(/^−?\d+°$/)).toEqual(['−4°', '14°', '32°', '50°', '68°', '86°', '104°']);
+});
+
+it.each([
+  ['metric', ['0.1', '0.5', '1', '4', '10', '25+']],
+  ['imperial', ['0.004', '0.02', '0.04', '0.2', '0.4', '1+']],
+])('labels precipitation in %s units', async (units, expected) => {
+  await openMap({}, { settings: { units } });
+
+  expect(listTexts(/^[\d.]+\+?$/)).toEqual(expected);
+});
+
+it('removes the overlay and says why when the connection is lost', async () => {
+  const { phone } = await openMap();
+
+  await runEvent(() => phone.connectivity.set(false));
+
+  expect(phone.map.props.tileOverlay).toBeUndefined();
+  expect(screen.getByText('Weather Map needs a connection')).toBeOnTheScreen();
+});
+
+it('loads the overlay on Retry', async () => {
+  const { phone, user, weatherSource } = await openMap({ errorKind: 'serverError' });
+  weatherSource.errorKind = null;
+
+  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await advanceTimers(0);
+
+  expect(phone.map.props.tileOverlay?.urlTemplate).toContain('/precipitation/');
+});
