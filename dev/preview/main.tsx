@@ -26,6 +26,16 @@ const MAX_PHONE_WIDTH = 600;
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
+// A browser scrolls clipped views to reveal a focused input inside an opening sheet. A phone does not.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden') {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);
 window.loadScenarioGroup = loadScenarioGroup;
 
 const root = createRoot(document.getElementById('root') as HTMLElement);

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { i18n } from '../../i18n';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { AppText } from './AppText';
@@ -37,7 +38,10 @@ export function ModalSheet({ title, onClose, children }: Props) {
   const isMounted = useRef(true);
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
+  const navigation = useAppNavigation();
   useBackHandler(true, onClose);
+  // The sheet would otherwise cover a screen that opens by itself, such as a ringing alarm.
+  useEffect(() => navigation.addListener('blur', () => sheet.current?.dismiss()), [navigation]);
   useEffect(() => {
     isMounted.current = true;
     sheet.current?.present();
