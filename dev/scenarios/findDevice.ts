@@ -10,7 +10,6 @@ import type { DeviceFix } from '../../src/shared/services/deviceLogApi';
 import { FakeDeviceLogServer, FIRST_CODE } from '../fakes/FakeDeviceLogServer';
 import { DEFAULT_POSITION } from '../fakes/fakeLocation';
 import type { FakePhone } from '../fakes/FakePhone';
-import { WALKING_LOOP } from '../preview/Simulator';
 import type { Scenario, ScreenshotStep } from './scenario';
 
 const OTHER_CODE = 'M3VH82PA';
@@ -18,19 +17,23 @@ const INTERVAL_MILLIS = 15 * 60_000;
 const LONG_NAME = 'The old phone in the side pocket of the big green rucksack';
 const CODE_FIELD = 'The other device’s code';
 
-const LATEST_POSITIONS = [
+const POSITIONS = [
   DEFAULT_POSITION,
   { lat: 60.17045, lon: 24.9434 },
   { lat: 60.1704, lon: 24.9415 },
   { lat: 60.17095, lon: 24.9401 },
+  { lat: 60.1717, lon: 24.9388 },
+  { lat: 60.173, lon: 24.9381 },
+  { lat: 60.1743, lon: 24.9362 },
+  { lat: 60.1758, lon: 24.9349 },
+  { lat: 60.1772, lon: 24.9341 },
 ];
 
-function createFixes({ count = 12, ageMillis = 2 * 60_000, firstIndex = 0 } = {}): DeviceFix[] {
-  const positions = [...LATEST_POSITIONS, ...WALKING_LOOP.filter((_, index) => index % 9 === 0)];
-  return Array.from({ length: count }, (_, index) => ({
-    ...(positions[(firstIndex + index) % positions.length] ?? DEFAULT_POSITION),
+function createFixes({ ageMillis = 2 * 60_000, firstIndex = 0 } = {}): DeviceFix[] {
+  return POSITIONS.slice(firstIndex).map((position, index) => ({
+    ...position,
     accM: [4, 6, 9, 14, 7][index % 5] ?? 5,
-    batteryPct: Math.min(100, 78 + Math.floor(index * 1.5)),
+    batteryPct: 78 + Math.floor(index * 1.5),
     time: new Date(Date.now() - ageMillis - index * INTERVAL_MILLIS).toISOString(),
   }));
 }
@@ -71,7 +74,7 @@ function createScenario({
     steps,
     configure(phone, simulator) {
       const server = new FakeDeviceLogServer();
-      server.logs.set(FIRST_CODE, []).set(OTHER_CODE, createFixes({ count: 200, firstIndex: 1 }));
+      server.logs.set(FIRST_CODE, []).set(OTHER_CODE, createFixes({ firstIndex: 1 }));
       simulator.hasSignal = log?.fixes?.length !== 0;
       prepare?.(phone, server);
       return { deviceLogApi: server };

@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 from django.utils.cache import patch_cache_control
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -81,7 +81,11 @@ class FixesView(BaseDeviceView):
         The WebSocket `/devices/{code}/fixes/stream` sends later fixes in the same format.
         """
         fixes = self.filter_queryset(self.get_queryset())
-        return Response(DeviceFixSerializer(fixes, many=True).data)
+        # These rows have DeviceFixSerializer's format, at a fraction of its cost for 200 fixes.
+        rows = fixes.values(
+            "lat", "lon", accM=F("acc_m"), batteryPct=F("battery_pct"), time=F("recorded_at")
+        )
+        return Response(list(rows))
 
     @extend_schema(
         operation_id="uploadDeviceFixes",

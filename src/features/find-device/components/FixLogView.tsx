@@ -6,15 +6,18 @@ import { type ListRenderItemInfo, StyleSheet, useWindowDimensions, View } from '
 import { MapLayerButton } from '../../../core/map/MapLayerButton';
 import { MapScreen, useMapHeaderHeight } from '../../../core/map/MapScreen';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
+import { useFormatter } from '../../../core/runtime/useFormatter';
 import { sharePosition } from '../../../core/runtime/userActions';
+import { AppText } from '../../../shared/components/AppText';
 import { MapButton } from '../../../shared/components/IconButton';
 import { SectionHeader } from '../../../shared/components/SectionHeader';
 import { SHARED_SHEET_PROPS } from '../../../shared/components/sheetStyles';
-import { sizes, spacing } from '../../../shared/constants/theme';
+import { colors, sizes, spacing } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import type { DeviceFix } from '../../../shared/services/deviceLogApi';
 import type { MapLayer } from '../../../shared/services/map';
 import { computeDistanceM } from '../../../shared/utils/geodesy';
+import { getFixMillis } from '../utils/deviceFixes';
 import { FixMap } from './FixMap';
 import { FixRow } from './FixRow';
 import { LastSeenSummary } from './LastSeenSummary';
@@ -29,20 +32,23 @@ type Props = {
   /** Latest first, and not empty. */
   fixes: DeviceFix[];
   latestFix: DeviceFix;
+  isOwnPhone?: boolean;
   chip: ReactNode;
   /** A further `MapButton`. */
   button?: ReactNode;
 };
 
 /** A device's whole log: a map under a sheet that lists every fix. */
-export function FixLogView({ title, fixes, latestFix, chip, button }: Props) {
+export function FixLogView({ title, fixes, latestFix, isOwnPhone = false, chip, button }: Props) {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const formatter = useFormatter();
   const sheet = useRef<BottomSheet>(null);
   const [layer, setLayer] = useState<MapLayer>('standard');
   const [selectedFix, setSelectedFix] = useState<DeviceFix | null>(null);
   const [isCameraFree, setIsCameraFree] = useState(false);
   const highlightedFix = selectedFix ?? latestFix;
+  const latestMillis = getFixMillis(latestFix);
 
   const windowHeight = useWindowDimensions().height;
   const top = useMapHeaderHeight();
@@ -80,6 +86,7 @@ export function FixLogView({ title, fixes, latestFix, chip, button }: Props) {
           framedFixes={isCameraFree ? null : framedFixes}
           layer={layer}
           padding={padding}
+          isOwnPhone={isOwnPhone}
           onGesture={() => setIsCameraFree(true)}
         />
       }
@@ -115,14 +122,22 @@ export function FixLogView({ title, fixes, latestFix, chip, button }: Props) {
           contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={
             <View style={styles.header}>
-              <LastSeenSummary fix={latestFix} chip={chip} />
-              <SectionHeader title={t('findDevice.log.count', { count: fixes.length })} />
+              <LastSeenSummary fix={latestFix} chip={chip} showsDistance={!isOwnPhone} />
+              <SectionHeader
+                title={formatter.formatDate(latestMillis)}
+                trailing={
+                  <AppText variant="small" color={colors.textMuted}>
+                    {t('findDevice.log.count', { count: fixes.length })}
+                  </AppText>
+                }
+              />
             </View>
           }
           renderItem={({ item, index }: ListRenderItemInfo<DeviceFix>) => (
             <FixRow
               fix={item}
               previousFix={fixes[index - 1]}
+              impliedDayMillis={latestMillis}
               isSelected={item.time === highlightedFix.time}
               onPress={selectFix}
             />

@@ -20,8 +20,10 @@ const UPLOAD_ICONS = { pending: 'cloud-off-outline', rejected: 'cloud-alert-outl
 type Props = {
   /** This phone's fixes also have an upload state. */
   fix: DeviceFix & Partial<Pick<LoggedFix, 'upload'>>;
-  /** The fix in the row above. A row names its day when that differs from the row above, or from today. */
+  /** The fix in the row above. */
   previousFix: DeviceFix | undefined;
+  /** The day that the first row needs no heading for. Later rows name their day when it changes. */
+  impliedDayMillis: number;
   isSelected: boolean;
   onPress(fix: DeviceFix): void;
 };
@@ -29,15 +31,23 @@ type Props = {
 export const FixRow = memo(function FixRowContent({
   fix,
   previousFix,
+  impliedDayMillis,
   isSelected,
   onPress,
 }: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const fixMillis = getFixMillis(fix);
-  const isNewDay = !isSameDay(fixMillis, previousFix ? getFixMillis(previousFix) : Date.now());
+  const isNewDay = !isSameDay(
+    fixMillis,
+    previousFix ? getFixMillis(previousFix) : impliedDayMillis,
+  );
   const time = formatter.formatTime(fixMillis);
-  const position = formatter.formatPosition(fix);
+  // Signed degrees fit the row on one line, where the form with hemispheres would wrap.
+  const position =
+    formatter.coordinateFormat === 'decimal'
+      ? `${fix.lat.toFixed(5)}, ${fix.lon.toFixed(5)}`
+      : formatter.formatPosition(fix);
   const accuracy = joinQuantity(formatter.formatAccuracy(fix.accM));
   const battery = describeBattery(fix.batteryPct);
   const unsentState = fix.upload === 'confirmed' ? undefined : fix.upload;
@@ -70,12 +80,7 @@ export const FixRow = memo(function FixRowContent({
           )}
         </View>
         <Readout value={time} size={17} />
-        <AppText
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
-          style={[styles.value, styles.position]}
-        >
+        <AppText maxFontSizeMultiplier={1.2} style={[styles.value, styles.position]}>
           {position}
         </AppText>
         <AppText maxFontSizeMultiplier={1.2} style={styles.value}>
@@ -107,10 +112,11 @@ const styles = StyleSheet.create({
   selectedDot: { backgroundColor: colors.accent },
   value: {
     fontFamily: fonts.readoutUnit,
-    fontSize: 14,
+    fontSize: 15,
+    lineHeight: 20,
     fontVariant: ['tabular-nums'],
     color: colors.textSecondary,
   },
-  position: { flex: 1 },
+  position: { flex: 1, marginLeft: spacing.xs },
   battery: { minWidth: 42, flexDirection: 'row', alignItems: 'center', gap: 1 },
 });

@@ -32,7 +32,9 @@ function DistanceStat({ fix }: { fix: DeviceFix }) {
   return <Stat label={t('findDevice.log.distance')} size={STAT_SIZE} {...distance} />;
 }
 
-export function LastSeenSummary({ fix, chip }: { fix: DeviceFix; chip: ReactNode }) {
+type Props = { fix: DeviceFix; chip: ReactNode; showsDistance: boolean };
+
+export function LastSeenSummary({ fix, chip, showsDistance }: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const nowMillis = useNow(10_000);
@@ -69,7 +71,7 @@ export function LastSeenSummary({ fix, chip }: { fix: DeviceFix; chip: ReactNode
             value={battery.text}
             color={battery.warningColor}
           />
-          <DistanceStat fix={fix} />
+          {showsDistance && <DistanceStat fix={fix} />}
         </StatRow>
       </Card>
     </View>
@@ -83,7 +85,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    marginBottom: 2,
+    rowGap: spacing.xs + 2,
+    marginBottom: spacing.xs,
   },
   title: { flexGrow: 1 },
   stats: { paddingVertical: spacing.md, paddingRight: spacing.sm },

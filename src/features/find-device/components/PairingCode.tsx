@@ -25,7 +25,7 @@ function useCodeState(code: string | null): keyof typeof NOTE_KEYS {
 
 export function PairingCode({ actions }: { actions: CodeActions }) {
   const { t } = useTranslation();
-  const code = useDeviceLog(log => log.code);
+  const code = useDeviceLog(log => (actions.isRenewing ? null : log.code));
   const state = useCodeState(code);
   return (
     <View style={styles.section}>

@@ -47,9 +47,9 @@ export function RecentFixesCard() {
           highlightedFix={latestFix}
           framedFixes={fixes}
           layer="standard"
+          isOwnPhone
           padding={MAP_PADDING}
           isInteractive={false}
-          showsPosition={false}
         />
         <View style={styles.lastSeen}>
           <AppText variant="detailStrong">
@@ -67,6 +67,7 @@ export function RecentFixesCard() {
           key={fix.time}
           fix={fix}
           previousFix={fixes[index - 1]}
+          impliedDayMillis={nowMillis}
           isSelected={index === 0}
           onPress={openLog}
         />

@@ -47,8 +47,8 @@ export class DeviceLogger {
     });
     await Promise.all([this.log.load(), getRememberedDevices(this.runtime).load()]);
     this.updateRegistration();
-    // Every sync binds first, so after a failure here still nothing reaches another phone's code.
-    await this.server.bindToPhone();
+    // After a failure here, fixes are still logged: every sync binds again before it uploads.
+    await this.server.bindToPhone().catch(() => undefined);
     this.server.sync();
   }
 

@@ -23,6 +23,7 @@ export function useCodeActions() {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const [sheet, setSheet] = useState<CodeSheetName | null>(null);
+  const [isRenewing, setIsRenewing] = useState(false);
   const log = getDeviceLogStore(runtime);
   const server = getDeviceLogSync(runtime);
 
@@ -52,6 +53,7 @@ export function useCodeActions() {
   return {
     sheet,
     setSheet,
+    isRenewing,
 
     async switchOn(): Promise<void> {
       if (await getDeviceLogger(runtime).switchOn()) {
@@ -89,11 +91,14 @@ export function useCodeActions() {
       if (!isConfirmed) {
         return;
       }
+      setIsRenewing(true);
       try {
         await server.revokeCode();
       } catch {
         runtime.stores.toasts.show({ message: t('findDevice.code.newFailed'), tone: 'danger' });
         return;
+      } finally {
+        setIsRenewing(false);
       }
       setSheet('save');
       if (!log.getState().isEnabled) {

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../../../core/runtime/RuntimeContext';
+import { useIsOnline, useRuntime } from '../../../core/runtime/RuntimeContext';
 import { getDeviceLogSync } from '../controllers/DeviceLogSync';
 import {
   type DeviceLog,
@@ -16,7 +16,8 @@ export function useDeviceLog<Selection>(selector: (log: DeviceLog) => Selection)
 
 export function useUploadStatus(): UploadStatus {
   const hasFailed = useStore(getDeviceLogSync(useRuntime()).status, status => status.hasFailed);
-  return useDeviceLog(log => getUploadStatus(log, hasFailed));
+  const isOnline = useIsOnline();
+  return useDeviceLog(log => getUploadStatus(log, isOnline && !hasFailed));
 }
 
 export function useRememberedDevices(): RememberedDevice[] {

@@ -15,7 +15,13 @@ function OwnLogView() {
   const [latestFix] = fixes;
   const title = t('findDevice.log.thisPhone');
   return latestFix ? (
-    <FixLogView title={title} fixes={fixes} latestFix={latestFix} chip={<UploadChip />} />
+    <FixLogView
+      title={title}
+      fixes={fixes}
+      latestFix={latestFix}
+      isOwnPhone
+      chip={<UploadChip />}
+    />
   ) : (
     <Screen title={title}>
       <FullState

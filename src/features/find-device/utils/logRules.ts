@@ -46,12 +46,12 @@ export function hasUnsentWork(log: DeviceLog): boolean {
   return (log.isEnabled && log.code === null) || listPendingFixes(log).length > 0;
 }
 
-export function getUploadStatus(log: DeviceLog, hasSyncFailed: boolean): UploadStatus {
+export function getUploadStatus(log: DeviceLog, canReachServer: boolean): UploadStatus {
   if (log.codeStatus === 'unknown') {
     return 'unknownCode';
   }
   if (hasUnsentWork(log)) {
-    return hasSyncFailed ? 'waiting' : 'uploading';
+    return canReachServer ? 'uploading' : 'waiting';
   }
   if (!log.isEnabled) {
     return 'off';
