@@ -81,7 +81,7 @@ export const scenarios: Record<string, Scenario> = {
   iphoneSky: { ...createSkyScenario(), configure: configureIphone },
   iphoneDish: { ...createDishScenario(28.2), configure: configureIphone },
   dish: createDishScenario(ASTRA_LON_DEG),
-  dishAligned: createDishScenario(ASTRA_LON_DEG, { magneticHeadingDeg: 176.5 }),
+  dishAligned: createDishScenario(ASTRA_LON_DEG, { magneticHeadingDeg: 176 }),
   dishSouthern: createDishScenario(140, { position: { lat: -33.8688, lon: 151.2093 } }),
   dishEmpty: createDishScenario(null),
   dishWaiting: createDishScenario(ASTRA_LON_DEG, { hasSignal: false }),

@@ -10,6 +10,7 @@ import { Stat } from '../../../shared/components/Stat';
 import { colors, fonts, spacing, type Tone, toneColors } from '../../../shared/constants/theme';
 import { useElementSize } from '../../../shared/hooks/useElementSize';
 import { listSteps } from '../../../shared/utils/dialGeometry';
+import { formatSignedNumber } from '../../../shared/utils/formatSignedNumber';
 import { MISSING_VALUE } from '../../../shared/utils/formatter';
 import { formatClockError, IN_SYNC_MILLIS } from '../utils/formatClock';
 
@@ -39,7 +40,7 @@ function classifyError(errorMillis: number | null): 'unknown' | 'inSync' | 'ahea
 /** A centre-zero scale. An error beyond it stays at the end. */
 function ErrorScale({ errorMillis }: { errorMillis: number | null }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const [{ width }, handleLayout] = useElementSize();
   const scaleX = scaleLinear(
     [-FULL_SCALE_MILLIS, FULL_SCALE_MILLIS],
@@ -72,7 +73,7 @@ function ErrorScale({ errorMillis }: { errorMillis: number | null }) {
                   fontSize={13}
                   fill={colors.textMuted}
                 >
-                  {`${tickMillis > 0 ? '+' : ''}${formatNumber(tickMillis / 1000)} ${t('gpsTime.units.seconds')}`}
+                  {`${formatSignedNumber(formatter, tickMillis / 1000)} ${t('gpsTime.units.seconds')}`}
                 </SvgText>
               )}
             </G>

@@ -84,7 +84,7 @@ function SatelliteClock() {
         <TimeCard
           label={t('gpsTime.phoneClock')}
           timestampMillis={deviceMillis}
-          detail={t('gpsTime.phoneDetail')}
+          detail={t('gpsTime.phoneZone', { zone: formatUtcOffset(deviceMillis) })}
         />
       </View>
       <DifferenceCard errorMillis={satellite?.deviceErrorMillis ?? null} />

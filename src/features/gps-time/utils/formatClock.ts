@@ -1,5 +1,6 @@
 import { i18n } from '../../../i18n';
 import type { Quantity } from '../../../shared/types/units';
+import { formatSignedNumber } from '../../../shared/utils/formatSignedNumber';
 import type { Formatter } from '../../../shared/utils/formatter';
 
 /** A phone delivers satellite time no more precisely than this. */
@@ -26,12 +27,12 @@ export function formatUtcOffset(timestampMillis: number): string {
 }
 
 /** A signed duration, in the largest unit that it fills twice. */
-export function formatClockError(errorMillis: number, { formatNumber }: Formatter): Quantity {
+export function formatClockError(errorMillis: number, formatter: Formatter): Quantity {
   const { key, unitMillis, fractionDigits } =
     DURATION_UNITS.find(unit => Math.abs(errorMillis) >= 2 * unit.unitMillis) ?? SECONDS;
-  const value = Number((errorMillis / unitMillis).toFixed(fractionDigits));
+
   return {
-    value: `${value > 0 ? '+' : ''}${formatNumber(value, fractionDigits)}`,
+    value: formatSignedNumber(formatter, errorMillis / unitMillis, fractionDigits),
     unit: i18n.t(`gpsTime.units.${key}`),
   };
 }

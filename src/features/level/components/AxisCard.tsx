@@ -7,6 +7,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Stat } from '../../../shared/components/Stat';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { formatSignedNumber } from '../../../shared/utils/formatSignedNumber';
 import { MISSING_VALUE } from '../../../shared/utils/formatter';
 import type { TiltReading } from '../hooks/useTilt';
 import { isEdgePose, LEVEL_TOLERANCE_DEG, type Tilt } from '../utils/tilt';
@@ -28,11 +29,11 @@ function classifyAngle(angleDeg: number): 'zero' | 'positive' | 'negative' {
 
 export function AxisCard({ axis, tilt, reading, isCompact }: Props) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const angleDeg = reading?.[axis] ?? 0;
   const direction = classifyAngle(angleDeg);
   const mode = reading && isEdgePose(reading.pose) ? 'edge' : 'flat';
-  const value = `${angleDeg > 0 ? '+' : ''}${formatNumber(angleDeg, 1)}°`;
+  const value = `${formatSignedNumber(formatter, angleDeg, 1)}°`;
   const bubbleColor = direction === 'zero' ? colors.success : colors.accent;
   return (
     <Card style={[styles.card, isCompact && styles.compact]}>

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
@@ -6,7 +7,7 @@ import { Glow } from '../../../shared/components/Glow';
 import { colors, fonts } from '../../../shared/constants/theme';
 import { buildTicksPath, getDialPoint } from '../../../shared/utils/dialGeometry';
 import type { Tilt } from '../utils/tilt';
-import { CENTER, DIAL_RADIUS, DialFace } from './DialFace';
+import { CENTER, DIAL_RADIUS, DIAL_SIZE, DialFace } from './DialFace';
 
 const RADIUS_PER_DEG = 28;
 const RINGS_DEG = [2, 3, 4, 5];
@@ -47,7 +48,7 @@ export const FlatDial = memo(function FlatDialContent({ tilt, bubbleColor }: Pro
     return { transform: [{ translateX: xDeg * scale }, { translateY: -yDeg * scale }] };
   });
   return (
-    <>
+    <View style={styles.dial}>
       <DialFace>
         {RINGS_DEG.map(angleDeg => (
           <Ring key={angleDeg} angleDeg={angleDeg} />
@@ -91,6 +92,18 @@ export const FlatDial = memo(function FlatDialContent({ tilt, bubbleColor }: Pro
           </Svg>
         </Animated.View>
       )}
-    </>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  // Round, so that the glow ends at the rim.
+  dial: {
+    width: DIAL_SIZE,
+    height: DIAL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: DIAL_SIZE / 2,
+    overflow: 'hidden',
+  },
 });

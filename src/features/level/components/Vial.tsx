@@ -21,7 +21,8 @@ type Props = {
 /** A tube level for one axis. */
 export const Vial = memo(function VialContent({ tilt, axis, height, bubbleColor }: Props) {
   const [{ width }, handleLayout] = useElementSize();
-  const bubbleSize = { width: height * 0.82, height: height - 2 * INSET };
+  const bubbleHeight = height - 2 * INSET;
+  const bubbleSize = { width: bubbleHeight * 1.3, height: bubbleHeight };
   const maxTravel = Math.max(0, (width - bubbleSize.width) / 2 - INSET);
   const bubbleStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: clamp(tilt.get()[axis] / FULL_SCALE_DEG, -1, 1) * maxTravel }],

@@ -28,6 +28,12 @@ const SENSOR_INTERVAL_MILLIS = 16;
 const MIN_TALL_WINDOW_HEIGHT = 720;
 const TICK_THRESHOLDS = { alignedDeg: LEVEL_TOLERANCE_DEG, rearmDeg: 0.6 };
 
+const STATUS_CHIPS = {
+  level: { tone: 'success', icon: 'check' },
+  tilted: { tone: 'warning', icon: 'angle-acute' },
+  measuring: { tone: 'accent', icon: 'timer-sand' },
+} as const;
+
 export function LevelScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
@@ -55,11 +61,12 @@ export function LevelScreen() {
   const isLevel = reading !== null && reading.slopeDeg <= LEVEL_TOLERANCE_DEG;
   const bubbleColor = isLevel ? colors.success : colors.accent;
   const slopeText = reading ? `${formatNumber(reading.slopeDeg, 1)}°` : MISSING_VALUE;
+  const levelStatus = isLevel ? 'level' : 'tilted';
+  const chipStatus = calibration.isMeasuring ? 'measuring' : levelStatus;
   const chip = reading && (
     <Chip
-      tone={isLevel ? 'success' : 'warning'}
-      icon={isLevel ? 'check' : 'angle-acute'}
-      label={t(isLevel ? 'level.isLevel' : 'level.isNotLevel')}
+      {...STATUS_CHIPS[chipStatus]}
+      label={t(`level.status.${chipStatus}`)}
       style={HEADER_CHIP_STYLE}
     />
   );
@@ -68,9 +75,7 @@ export function LevelScreen() {
       <Button
         variant="secondary"
         icon="crosshairs"
-        label={t(
-          calibration.isMeasuring ? 'level.calibration.measuring' : 'level.calibration.start',
-        )}
+        label={t('level.calibration.start')}
         isBusy={calibration.isMeasuring}
         isDisabled={reading === null}
         onPress={calibration.calibrateZero}

@@ -112,19 +112,21 @@ const styles = StyleSheet.create({
   bars: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-around',
+    justifyContent: 'center',
     paddingBottom: 3,
     borderBottomWidth: 1,
   },
   // The height is fixed, so that the card does not resize with the strongest signal.
   column: {
     width: 16,
+    maxWidth: 36,
+    flexGrow: 1,
     height: MAX_BAR_HEIGHT + 34,
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
   wideColumn: { width: 22 },
-  bar: { width: 12, borderRadius: 3, borderWidth: 1.5 },
+  bar: { width: '74%', borderRadius: 3, borderWidth: 1.5 },
   strength: {
     fontFamily: fonts.readoutUnit,
     fontSize: 12,

@@ -120,6 +120,15 @@ describe('dish pointing', () => {
     }
   });
 
+  it('lists only the satellites above the horizon', async () => {
+    const { user } = await renderDish(null);
+
+    await pressButton(user, 'Choose a satellite');
+
+    expect(screen.getByText('Hot Bird 13° E')).toBeOnTheScreen();
+    expect(screen.queryByText('DirecTV 101° W')).toBeNull();
+  });
+
   it('subtracts the easterly declination for the magnetic azimuth', async () => {
     await renderDish(19.2);
 

@@ -53,15 +53,16 @@ export function describeSatellite(lonDeg: number, formatter: Formatter): string 
   return name ? `${name} ${longitude}` : longitude;
 }
 
-/** The satellites above the horizon at `position`, highest first. Without a position, all of them from west to east. */
+/** The satellites above the horizon at `position`, or all of them without one, by name. */
 export function listTvSatellites(position: LatLon | null): ListedSatellite[] {
-  if (position === null) {
-    return TV_SATELLITES.map(([, lonDeg]) => ({ lonDeg, elevationDeg: null }));
-  }
-  return TV_SATELLITES.map(([, lonDeg]) => ({
-    lonDeg,
-    elevationDeg: computeDishPointing(position, lonDeg).elevationDeg,
-  }))
-    .filter(satellite => satellite.elevationDeg >= 0)
-    .sort((first, second) => second.elevationDeg - first.elevationDeg);
+  return [...TV_SATELLITES]
+    .sort(
+      ([firstName, firstLonDeg], [secondName, secondLonDeg]) =>
+        firstName.localeCompare(secondName) || firstLonDeg - secondLonDeg,
+    )
+    .map(([, lonDeg]) => ({
+      lonDeg,
+      elevationDeg: position && computeDishPointing(position, lonDeg).elevationDeg,
+    }))
+    .filter(({ elevationDeg }) => elevationDeg === null || elevationDeg >= 0);
 }

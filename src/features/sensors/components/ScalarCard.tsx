@@ -38,7 +38,7 @@ export function ScalarCard({ name, status, recorder }: Props) {
       : { value: formatNumber(value), unit: t('sensors.light.unit') };
   return (
     <SensorCard name={name} status={status} style={styles.card}>
-      <GaugeReadout {...quantity} size={24}>
+      <GaugeReadout {...quantity} size={22}>
         <ScalarGauge history={history} color={lineColors[0]} {...gauge} />
       </GaugeReadout>
       <Trace

@@ -70,5 +70,5 @@ export function SensorCard({ name, status, caption, style, children }: Props) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  missing: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  missing: { alignItems: 'center', gap: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Readout } from '../../../shared/components/Readout';
 import { StatRow } from '../../../shared/components/Stat';
 import { colors, fonts, spacing } from '../../../shared/constants/theme';
+import { formatSignedNumber } from '../../../shared/utils/formatSignedNumber';
 import { useRecording } from '../hooks/useSensorRecorder';
 import { selectFullScale } from '../utils/chartScale';
 import type { SensorRecorder, VectorSensorName } from '../utils/sensorRecorder';
@@ -32,7 +33,8 @@ type Props = { name: VectorSensorName; status: SensorStatus; recorder: SensorRec
 /** A three-axis sensor: its magnitude inside a ring per axis, a chart, and the three values. */
 export function VectorCard({ name, status, recorder }: Props) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
+  const { formatNumber } = formatter;
   const isRaw = useServices().deviceInfo.platform === 'ios' && name === 'magnetometer';
   const { history, summary } = useRecording(recorder, name);
   const { baseScale, fractionDigits } = FORMATS[name];
@@ -76,7 +78,11 @@ export function VectorCard({ name, status, recorder }: Props) {
               {t(`sensors.axes.${axis.name}`)}
             </AppText>
             <Readout
-              value={formatNumber(summary?.latest[channel] ?? null, fractionDigits, false)}
+              value={formatSignedNumber(
+                formatter,
+                summary?.latest[channel] ?? null,
+                fractionDigits,
+              )}
               size={22}
               style={styles.axisValue}
             />
@@ -95,8 +101,7 @@ export function VectorCard({ name, status, recorder }: Props) {
 const styles = StyleSheet.create({
   instruments: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   trace: { flex: 1 },
-  axis: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  axis: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   axisName: { fontFamily: fonts.bold },
-  // Right-aligned, so that the digits stay in position when the sign changes.
-  axisValue: { flex: 1, textAlign: 'right' },
+  axisValue: { flex: 1 },
 });

@@ -19,9 +19,9 @@ async function renderOnIphone() {
 }
 
 it.each([
-  ['accelerometer', { x: 2, y: -3, z: 6 }, ['2.00', '−3.00', '6.00', '7.00', 'm/s²']],
-  ['gyroscope', { x: 0.1, y: 0.4, z: -0.8 }, ['0.10', '0.40', '−0.80', '0.90', 'rad/s']],
-  ['magnetometer', { x: 20, y: 30, z: -60 }, ['20.0', '30.0', '−60.0', '70.0', 'µT']],
+  ['accelerometer', { x: 2, y: -3, z: 6 }, ['+2.00', '−3.00', '+6.00', '7.00', 'm/s²']],
+  ['gyroscope', { x: 0.1, y: 0.4, z: -0.8 }, ['+0.10', '+0.40', '−0.80', '0.90', 'rad/s']],
+  ['magnetometer', { x: 20, y: 30, z: -60 }, ['+20.0', '+30.0', '−60.0', '70.0', 'µT']],
   ['barometer', 1006.3, ['1006.30', 'hPa']],
   ['light', 12_500, ['12,500', 'lux']],
 ])('shows the %s reading with its unit', async (name, reading, expectedTexts) => {
