@@ -59,6 +59,7 @@ export function EditToolsScreen({ navigation }: ScreenProps<'EditTools'>) {
     >
       <Animated.ScrollView
         ref={scrollView}
+        style={styles.scrollView}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         <SectionHeader
@@ -152,7 +153,8 @@ export function EditToolsScreen({ navigation }: ScreenProps<'EditTools'>) {
 
 const styles = StyleSheet.create({
   done: { minHeight: sizes.touchTarget, marginRight: spacing.sm + 2, paddingHorizontal: 20 },
-  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  scrollView: { marginTop: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   inset: { paddingHorizontal: spacing.xs },
   section: { marginTop: spacing.lg, paddingHorizontal: spacing.xs },
   dropIndicator: {

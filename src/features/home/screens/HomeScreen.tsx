@@ -7,6 +7,7 @@ import { useToolLayout } from '../../../core/tools/useToolLayout';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
+import { Fade } from '../../../shared/components/Fade';
 import { IconButton } from '../../../shared/components/IconButton';
 import { InlineState } from '../../../shared/components/InlineState';
 import { Logo } from '../../../shared/components/Logo';
@@ -23,7 +24,8 @@ import { UnavailableTile } from '../components/UnavailableTile';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
   const { banners, shown, unavailable } = useToolLayout();
-  const paddingBottom = useBottomPadding() + useRecordingStripsHeight();
+  const bottomPadding = useBottomPadding();
+  const paddingBottom = bottomPadding + useRecordingStripsHeight();
   // A banner for a passing state, such as waiting for a fix, would move the tiles under the user's finger.
   const hasAccessProblem = useLocation(
     state => state.permission !== 'granted' || !state.isLocationEnabled || !state.isPrecise,
@@ -75,6 +77,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           </Card>
         )}
       </ScrollView>
+      <View style={[styles.bottomEdge, { height: bottomPadding + spacing.md }]}>
+        <Fade edge="bottom" />
+      </View>
       <RecordingStrips />
     </Screen>
   );
@@ -90,5 +95,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, marginLeft: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  bottomEdge: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   section: { marginTop: spacing.xs, marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
 });
