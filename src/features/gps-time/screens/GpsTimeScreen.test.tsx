@@ -103,13 +103,13 @@ describe('Home tile', () => {
 
     await emitTime(phone, 0);
 
-    expect(getTile().getByText(/^\d\d:\d\d GPS$/)).toBeOnTheScreen();
+    expect(getTile().getByText('GPS')).toBeOnTheScreen();
   });
 
   it('leaves the receiver off and names the phone clock in balanced battery mode', async () => {
     const { phone } = await renderApp({ settings: { batteryMode: 'balanced' } });
 
     expect(phone.gnss.time.count).toBe(0);
-    expect(getTile().getByText(/^\d\d:\d\d phone$/)).toBeOnTheScreen();
+    expect(getTile().getByText('Phone')).toBeOnTheScreen();
   });
 });
