@@ -29,12 +29,6 @@ const apiServer = {
   gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
 };
 
-const previewServer = {
-  command: `npx vite --port ${PORTS.preview}`,
-  port: PORTS.preview,
-  timeout: 300_000,
-};
-
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `out/e2e/${PORTS.api}`,
@@ -43,10 +37,11 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
-    baseURL: previewUrl ?? `http://localhost:${PORTS.preview}`,
+    baseURL: previewUrl ?? `http://127.0.0.1:${PORTS.preview}`,
     viewport: { width: 390, height: 844 },
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     screenshot: 'only-on-failure',
   },
-  webServer: previewUrl ? [apiServer] : [apiServer, previewServer],
+  globalSetup: previewUrl ? undefined : './e2e/globalSetup.ts',
+  webServer: apiServer,
 });

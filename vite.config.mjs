@@ -33,5 +33,4 @@ export default defineConfig({
   plugins: [createWorkletsPlugin(), rnw()],
   optimizeDeps: { rolldownOptions: { plugins: [createWorkletsPlugin()] } },
   server: { strictPort: true },
-  build: { outDir: '../../out/preview', emptyOutDir: true, chunkSizeWarningLimit: 6000 },
 });

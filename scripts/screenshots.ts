@@ -1,6 +1,6 @@
 /**
  * Saves a PNG of each preview scenario to out/screenshots, and fails on a console error or an inaccessible control.
- * Usage: npm run screenshots -- [--small] [--imperial] [--url <running preview>] [group | group/key ...]
+ * Usage: npm run screenshots -- [--small] [--imperial] [--jobs N] [--url <running preview>] [group | group/key ...]
  */
 import { mkdirSync, readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
@@ -10,14 +10,19 @@ import { type Browser, chromium, type Page } from '@playwright/test';
 import type { ScreenshotStep } from '../dev/scenarios/scenario';
 import { CHROMIUM_LAUNCH_OPTIONS } from './chromium';
 import { findControlProblems } from './findControlProblems';
+import { servePreview } from './servePreview';
 
 const OUTPUT_DIRECTORY = 'out/screenshots';
 const SETTLE_MILLIS = 1200;
-const PREVIEW_PORT = 5180;
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
-  options: { small: { type: 'boolean' }, imperial: { type: 'boolean' }, url: { type: 'string' } },
+  options: {
+    small: { type: 'boolean' },
+    imperial: { type: 'boolean' },
+    url: { type: 'string' },
+    jobs: { type: 'string', default: '2' },
+  },
 });
 const viewport = options.small ? { width: 360, height: 640 } : { width: 390, height: 844 };
 const fileSuffix = `${options.small ? '-small' : ''}${options.imperial ? '-imperial' : ''}`;
@@ -91,33 +96,41 @@ async function listScenarioNames(page: Page, url: string): Promise<string[]> {
   return names;
 }
 
-async function captureAll(browser: Browser, url: string): Promise<void> {
+async function openPage(browser: Browser): Promise<Page> {
   const page = await browser.newPage({
     viewport,
     deviceScaleFactor: 1.5,
     timezoneId: 'Europe/Helsinki',
   });
   page.setDefaultTimeout(45_000);
-  page.on('pageerror', error => console.error(error));
-  for (const name of await listScenarioNames(page, url)) {
-    const problems = await captureScenario(page, url, name);
-    console.log([name, ...problems.map(problem => problem.slice(0, 600))].join('\n  '));
-    process.exitCode ||= problems.length > 0 ? 1 : 0;
-  }
+  return page;
+}
+
+async function captureAll(browser: Browser, url: string): Promise<void> {
+  const pages = await Promise.all(
+    Array.from({ length: Number(options.jobs) }, () => openPage(browser)),
+  );
+  const pendingNames = await listScenarioNames(pages[0] as Page, url);
+  await Promise.all(
+    pages.map(async page => {
+      for (let name = pendingNames.shift(); name !== undefined; name = pendingNames.shift()) {
+        const problems = await captureScenario(page, url, name);
+        console.log([name, ...problems.map(problem => problem.slice(0, 600))].join('\n  '));
+        process.exitCode ||= problems.length > 0 ? 1 : 0;
+      }
+    }),
+  );
 }
 
 async function main(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const vite = await import('vite');
-  const server = options.url
-    ? null
-    : await (await vite.createServer({ server: { port: PREVIEW_PORT } })).listen();
+  const server = options.url ? { url: options.url, close: () => undefined } : await servePreview();
   const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   try {
-    await captureAll(browser, options.url ?? `http://localhost:${PREVIEW_PORT}`);
+    await captureAll(browser, server.url);
   } finally {
     await browser.close();
-    await server?.close();
+    await server.close();
   }
 }
 
