@@ -31,12 +31,12 @@ function createAlarm(id: string, ageDays: number, overrides: Partial<GpsAlarm>):
   };
 }
 
-/** Over 3 km north of the walking loop. */
-const PASILA = createAlarm('pasila', 0, {
-  label: 'Pasila Station',
-  placeLat: 60.1987,
-  placeLon: 24.9335,
-  radiusM: 500,
+/** Its circle is clear of the walking loop. */
+const PARK = createAlarm('park', 0, {
+  label: 'Töölönlahti Park',
+  placeLat: 60.1764,
+  placeLon: 24.9378,
+  radiusM: 200,
   state: 'armed',
 });
 const STATION = createAlarm('station', 1, {});
@@ -53,7 +53,7 @@ function storeAlarms(runtime: AppRuntime, items: GpsAlarm[]): Promise<boolean> {
   return getAlarmStores(runtime).alarms.update({ items });
 }
 
-export const seedDemo: Scenario['seed'] = runtime => storeAlarms(runtime, [PASILA, STATION]);
+export const seedDemo: Scenario['seed'] = runtime => storeAlarms(runtime, [PARK, STATION]);
 
 type Options = Pick<Scenario, 'routes' | 'steps' | 'configure'> & {
   alarms?: GpsAlarm[];
@@ -62,7 +62,7 @@ type Options = Pick<Scenario, 'routes' | 'steps' | 'configure'> & {
 };
 
 function createScenario({
-  alarms = [PASILA, STATION],
+  alarms = [PARK, STATION],
   lastFixAgeMillis,
   ...scenario
 }: Options = {}): Scenario {
@@ -122,7 +122,7 @@ export const scenarios: Record<string, Scenario> = {
   list: createScenario(),
   empty: createScenario({ alarms: [] }),
   allOff: createScenario({ alarms: [STATION, AIRPORT] }),
-  longNames: createScenario({ alarms: [PASILA, { ...AIRPORT, state: 'armed' }, STATION] }),
+  longNames: createScenario({ alarms: [PARK, { ...AIRPORT, state: 'armed' }, STATION] }),
   waiting: createScenario({ configure: removeSignal }),
   positionLost: createScenario({ lastFixAgeMillis: 4 * 60_000 }),
   inaccurate: createScenario({
@@ -182,7 +182,7 @@ export const scenarios: Record<string, Scenario> = {
   ringingTwo: createRingingScenario([{ ...STATION, label: LONG_LABEL }, AIRPORT], {
     configure: approachStation,
   }),
-  ringingPassed: createRingingScenario([PASILA]),
+  ringingPassed: createRingingScenario([PARK]),
   ringingNoPosition: createRingingScenario([STATION], { configure: removeSignal }),
   ringingTest: createStationEditorScenario({ steps: [{ press: 'Test alarm' }] }),
 };

@@ -17,42 +17,28 @@ import { ZoneMap } from './ZoneMap';
 
 type Props = { alarms: GpsAlarm[] };
 
+const POSITION_BANNERS = {
+  waiting: { tone: 'neutral', icon: 'crosshairs' },
+  lost: { tone: 'danger', icon: 'crosshairs-question' },
+  inaccurate: { tone: 'warning', icon: 'crosshairs-question' },
+} as const;
+
 /** Denied or disabled location is left to `ReadinessNotes`, which offers the remedy. */
-function PositionBanner({ alarms }: Props) {
-  const { t } = useTranslation();
+function usePositionProblem(alarms: GpsAlarm[]): keyof typeof POSITION_BANNERS | null {
   const status = useLocation(selectLocationStatus);
   const { fix, isLive } = useLastKnownFix();
   if (status === 'denied' || status === 'disabled') {
     return null;
   }
   if (fix === null) {
-    return (
-      <Banner
-        tone="neutral"
-        icon="crosshairs"
-        title={t('common.location.waitingTitle')}
-        message={t('gpsAlarm.list.waitingMessage')}
-      />
-    );
+    return 'waiting';
   }
   if (!isLive) {
-    return (
-      <Banner
-        tone="danger"
-        icon="crosshairs-question"
-        title={t('gpsAlarm.list.lostTitle')}
-        message={t('gpsAlarm.list.lostMessage')}
-      />
-    );
+    return 'lost';
   }
-  return alarms.some(alarm => fix.accuracyM > computeToleranceM(alarm.radiusM)) ? (
-    <Banner
-      tone="warning"
-      icon="crosshairs-question"
-      title={t('gpsAlarm.list.weakTitle')}
-      message={t('gpsAlarm.list.weakMessage')}
-    />
-  ) : null;
+  return alarms.some(alarm => fix.accuracyM > computeToleranceM(alarm.radiusM))
+    ? 'inaccurate'
+    : null;
 }
 
 function OverviewMap({ alarms }: Props) {
@@ -76,6 +62,8 @@ function OverviewMap({ alarms }: Props) {
 
 /** The top of the list while any alarm is armed: the map, and whatever would keep the alarms from ringing. */
 export function ArmedOverview({ alarms }: Props) {
+  const { t } = useTranslation();
+  const positionProblem = usePositionProblem(alarms);
   const { keepAwake } = useServices();
   const needsOpenApp = useLocation(state => state.backgroundPermission !== 'granted');
   // Without background permission, a display that locks would end the fixes.
@@ -84,8 +72,14 @@ export function ArmedOverview({ alarms }: Props) {
   );
   return (
     <>
-      <PositionBanner alarms={alarms} />
-      <ReadinessNotes />
+      {positionProblem && (
+        <Banner
+          {...POSITION_BANNERS[positionProblem]}
+          title={t(`gpsAlarm.position.${positionProblem}.title`)}
+          message={t(`gpsAlarm.position.${positionProblem}.message`)}
+        />
+      )}
+      <ReadinessNotes showsConfirmation={positionProblem === null} />
       <OverviewMap alarms={alarms} />
     </>
   );

@@ -26,10 +26,8 @@ export function EditorFields({ form, onEditLabel, onOpenPlaces }: Props) {
           style={[styles.field, styles.labelField]}
         >
           <View style={styles.labelText}>
-            <AppText variant="small" color={colors.textMuted} numberOfLines={1}>
-              {labelAttribution
-                ? t('gpsAlarm.editor.labelWithSource', { attribution: labelAttribution })
-                : t('gpsAlarm.editor.label')}
+            <AppText variant="small" color={colors.textMuted}>
+              {labelAttribution ?? t('gpsAlarm.editor.label')}
             </AppText>
             <AppText variant="heading" numberOfLines={1}>
               {label}

@@ -1,12 +1,13 @@
 import { type RefObject, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppMap } from '../../../core/map/AppMap';
 import { useMapHeaderHeight } from '../../../core/map/MapScreen';
 import { useFormatter } from '../../../core/runtime/useFormatter';
 import { colors } from '../../../shared/constants/theme';
 import { useLatestRef } from '../../../shared/hooks/useLatestRef';
-import type { MapHandle, MapLayer, MapViewProps } from '../../../shared/services/map';
+import type { MapHandle, MapLayer, MapMarker, MapViewProps } from '../../../shared/services/map';
 import type { LatLon } from '../../../shared/types/geo';
 import { joinQuantity } from '../../../shared/utils/formatter';
 import { computeDestination, computeDistanceM } from '../../../shared/utils/geodesy';
@@ -16,6 +17,8 @@ import { listZoneExtremes } from '../utils/zones';
 
 const HANDLE_BEARING_DEG = 90;
 const LABEL_RADIUS_FRACTION = 0.53;
+/** In a lower map, the radius label would cover the handle. */
+const MIN_HEIGHT_FOR_LABEL = 220;
 
 type Props = {
   map: RefObject<MapHandle | null>;
@@ -34,6 +37,7 @@ export function EditorMap(props: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const headerHeight = useMapHeaderHeight();
+  const visibleHeight = useWindowDimensions().height - headerHeight - sheetHeight;
   const [draggedRadiusM, setDraggedRadiusM] = useState<number | null>(null);
   const [dropCount, setDropCount] = useState(0);
 
@@ -52,16 +56,17 @@ export function EditorMap(props: Props) {
       computeDestination(pin, HANDLE_BEARING_DEG, distanceM);
     const measureRadiusM = (handle: LatLon): number =>
       snapRadiusM(computeDistanceM(pin, handle), formatter.units);
+    const label: MapMarker = {
+      id: 'radius',
+      kind: 'label',
+      text: joinQuantity(formatRadius(formatter, shownRadiusM)),
+      position: moveEast(shownRadiusM * LABEL_RADIUS_FRACTION),
+    };
     return {
       circles: [{ id: 'zone', center: pin, radiusM: shownRadiusM }],
       lines: [{ id: 'radius', kind: 'dotted', points: [pin, moveEast(shownRadiusM)] }],
       markers: [
-        {
-          id: 'radius',
-          kind: 'label',
-          text: joinQuantity(formatRadius(formatter, shownRadiusM)),
-          position: moveEast(shownRadiusM * LABEL_RADIUS_FRACTION),
-        },
+        ...(visibleHeight >= MIN_HEIGHT_FOR_LABEL ? [label] : []),
         {
           id: 'stop',
           kind: 'pin',

@@ -54,8 +54,13 @@ function ProblemRow({ name, resolve }: Problem) {
   );
 }
 
+type Props = {
+  /** Set to false while something else, such as a lost position, keeps alarms from ringing. */
+  showsConfirmation?: boolean;
+};
+
 /** Says whether an alarm would ring on this phone. The most serious problem is a banner, and the others are rows. */
-export function ReadinessNotes() {
+export function ReadinessNotes({ showsConfirmation = true }: Props) {
   const { t } = useTranslation();
   const readiness = useReadiness();
   if (readiness === null) {
@@ -63,8 +68,8 @@ export function ReadinessNotes() {
   }
   const [firstProblem, ...otherProblems] = readiness.problems;
   return (
-    <View style={styles.notes}>
-      {firstProblem ? (
+    <>
+      {firstProblem && (
         <View>
           <Banner
             tone="warning"
@@ -77,18 +82,18 @@ export function ReadinessNotes() {
             <ProblemRow key={problem.name} {...problem} />
           ))}
         </View>
-      ) : (
+      )}
+      {!firstProblem && showsConfirmation && (
         <Note icon="check-circle" color={colors.success} text={t('gpsAlarm.readiness.ready')} />
       )}
       {readiness.hasMuteSwitch && (
         <Note icon="volume-off" color={colors.warning} text={t('gpsAlarm.readiness.muteSwitch')} />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: spacing.sm },
   note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
   row: {

@@ -19,7 +19,7 @@ export function RingingScene({ alarm }: { alarm: GpsAlarm | undefined }) {
   const { t } = useTranslation();
   const insetTop = useSafeAreaInsets().top;
   const [{ width, height }, handleLayout] = useElementSize();
-  const padding = { top: insetTop + sizes.header, bottom: spacing.md };
+  const padding = { top: insetTop + spacing.xl, bottom: spacing.lg };
   const innerSize = Math.min(width, height - padding.top - padding.bottom);
   return (
     <View onLayout={handleLayout} style={styles.scene}>
@@ -27,7 +27,8 @@ export function RingingScene({ alarm }: { alarm: GpsAlarm | undefined }) {
         {alarm ? <ZoneMap alarms={[alarm]} padding={padding} /> : <MapBackdrop />}
       </View>
       <Fade edge="top" style={{ height: padding.top + spacing.xxl * 2 }} />
-      <Fade edge="bottom" style={styles.bottomFade} />
+      {/* The map provider's logo, just above the padding, must stay legible. */}
+      <Fade edge="bottom" style={{ top: height - (alarm ? spacing.xl : height / 4) }} />
       <View style={[styles.header, { marginTop: insetTop }]}>
         <AppText variant="overline" color={colors.textSecondary} isCentered>
           {t('gpsAlarm.title')}
@@ -43,6 +44,5 @@ export function RingingScene({ alarm }: { alarm: GpsAlarm | undefined }) {
 const styles = StyleSheet.create({
   scene: { flex: 1, overflow: 'hidden' },
   header: { height: sizes.header + spacing.sm, justifyContent: 'center' },
-  bottomFade: { top: '90%' },
   bell: { position: 'absolute', left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
 });

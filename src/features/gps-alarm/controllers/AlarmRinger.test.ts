@@ -1,3 +1,4 @@
+import { createFix } from '../../../../dev/fakes/fakeLocation';
 import type { FakePhone } from '../../../../dev/fakes/FakePhone';
 import { createDraft, STOP } from '../../../../test/gpsAlarmFixture';
 import { startRuntime, terminateProcess } from '../../../../test/startRuntime';
@@ -72,6 +73,25 @@ it('plays its own sound when the notification fails', async () => {
   logError.mockRestore();
 
   expect(getOutputs()).toEqual({ ...RINGING, notificationCount: 0 });
+});
+
+it('rings in the open app without background permission', async () => {
+  phone.permissions.statuses.backgroundLocation = 'blocked';
+  phone.appLifecycle.set(true);
+
+  await arriveAtStop();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getOutputs()).toEqual(RINGING);
+});
+
+it('shows no second notification when relaunched with a backlog while ringing', async () => {
+  await arriveAtStop();
+  phone.backgroundTracker.backlog.set('repeated', createFix(STOP));
+
+  await relaunch();
+
+  expect(phone.notifications.history).toHaveLength(1);
 });
 
 describe('stopping', () => {

@@ -22,7 +22,7 @@ import { armAlarm, testAlarm } from '../controllers/alarmActions';
 import { useAlarmForm } from '../hooks/useAlarmForm';
 import { findAlarm } from '../store';
 
-const CITY_ZOOM = 13;
+const CITY_ZOOM = 14.5;
 
 export function GpsAlarmEditorScreen({ navigation, route }: ScreenProps<'GpsAlarmEditor'>) {
   const { t } = useTranslation();

@@ -6,9 +6,10 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
 import { useKeepAwake } from '../../../core/runtime/useKeepAwake';
-import { Button } from '../../../shared/components/Button';
+import { AppText } from '../../../shared/components/AppText';
 import { Chip } from '../../../shared/components/Chip';
-import { colors, spacing } from '../../../shared/constants/theme';
+import { Touchable } from '../../../shared/components/Touchable';
+import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { AlarmDetails, TestDetails } from '../components/RingingDetails';
@@ -65,7 +66,11 @@ export function GpsAlarmRingingScreen({ navigation }: ScreenProps<'GpsAlarmRingi
             />
           )}
         </View>
-        <Button label={t('gpsAlarm.dismiss')} onPress={dismiss} style={styles.dismiss} />
+        <Touchable onPress={dismiss} style={styles.dismiss}>
+          <AppText variant="heading" color={colors.onAccent} style={styles.dismissLabel}>
+            {t('gpsAlarm.dismiss')}
+          </AppText>
+        </Touchable>
       </View>
     </View>
   );
@@ -75,5 +80,12 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   panel: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   status: { minHeight: 48, alignItems: 'center', justifyContent: 'center' },
-  dismiss: { minHeight: 72 },
+  dismiss: {
+    minHeight: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
+  dismissLabel: { fontSize: 20, lineHeight: 26 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccuracyChip } from '../../../core/location/AccuracyChip';
 import { useLocationUpdates } from '../../../core/location/useLocation';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
+import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { HEADER_CHIP_STYLE } from '../../../shared/components/Chip';
 import { FullState } from '../../../shared/components/FullState';
@@ -82,7 +83,16 @@ export function GpsAlarmsScreen({ navigation }: ScreenProps<'GpsAlarms'>) {
       headerTrailing={<AccuracyChip style={HEADER_CHIP_STYLE} />}
       footer={newAlarmButton}
     >
-      {armedAlarms.length > 0 && <ArmedOverview alarms={armedAlarms} />}
+      {armedAlarms.length > 0 ? (
+        <ArmedOverview alarms={armedAlarms} />
+      ) : (
+        <Banner
+          tone="neutral"
+          icon="bell-sleep-outline"
+          title={t('gpsAlarm.list.noneArmedTitle')}
+          message={t('gpsAlarm.list.noneArmedMessage')}
+        />
+      )}
       {alarms.map(alarm => (
         <AlarmCard
           key={alarm.id}
