@@ -1,3 +1,4 @@
+from datetime import UTC
 from typing import Any
 
 from rest_framework import serializers
@@ -27,7 +28,8 @@ class CurrentConditionsSerializer(CamelCaseSerializer):
 
 
 class ForecastHourSerializer(CamelCaseSerializer):
-    time = serializers.DateTimeField()
+    # Without a zone, the field looks up the current one for every hour, which is slow under ASGI.
+    time = serializers.DateTimeField(default_timezone=UTC)
     temp_c = ReadingField()
     precip_mm = ReadingField(help_text="For the hour that starts at `time`.")
     precip_prob = ReadingField(help_text="In percent, for the hour that starts at `time`.")

@@ -44,20 +44,20 @@ def render_tile(tile: Tile) -> RenderedTile:
         tile.layer, tile.hour_timestamp, step_deg, _list_indexes(rows), _list_indexes(columns)
     )
     row_weights = _compute_weights(rows - window.first_row, window.values.shape[0])
-    column_weights = _compute_weights(columns - window.first_column, window.values.shape[1]).T
+    column_weights = _compute_weights(columns - window.first_column, window.values.shape[1])
 
     values = np.nan_to_num(window.values)
     if tile.layer.is_continuous:
-        samples = row_weights @ values @ column_weights
+        samples = _interpolate(values, row_weights, column_weights)
     else:
         # Square roots keep a downpour from spreading over the dry cells around it.
-        roots = row_weights @ np.sqrt(values.clip(min=0)) @ column_weights
+        roots = _interpolate(np.sqrt(values.clip(min=0)), row_weights, column_weights)
         samples = roots.clip(min=0) ** 2
     pixels = _color_samples(tile.layer, samples)
 
     if (is_missing := np.isnan(window.values)).any():
         # Transparency would claim that it is dry.
-        has_no_data = np.abs(row_weights) @ is_missing @ np.abs(column_weights) > 0
+        has_no_data = _interpolate(is_missing * 1.0, abs(row_weights), abs(column_weights)) > 0
         is_stripe = np.indices(samples.shape).sum(axis=0) % STRIPE_PERIOD < STRIPE_PERIOD / 4
         pixels[has_no_data] = 0
         pixels[has_no_data & is_stripe] = NO_DATA_COLOR
@@ -86,6 +86,15 @@ def _compute_weights(coordinates: FloatArray, point_count: int) -> FloatArray:
     near_weights = np.polyval([1.5, -2.5, 0, 1], distances)
     far_weights = np.polyval([-0.5, 2.5, -4, 2], distances)
     return np.select([distances < 1, distances < 2], [near_weights, far_weights])
+
+
+def _interpolate(
+    values: FloatArray, row_weights: FloatArray, column_weights: FloatArray
+) -> FloatArray:
+    # Unlike @, einsum starts no BLAS threads, which on a busy server cost more than the product.
+    rows = np.einsum("sr,rc->sc", row_weights, values)
+    samples: FloatArray = np.einsum("sc,ct->st", rows, column_weights.T.copy())
+    return samples
 
 
 def _color_samples(layer: Layer, samples: FloatArray) -> NDArray[np.uint8]:

@@ -24,7 +24,7 @@ const ICON_SIZE = 32;
 const CHART_HEIGHT = 80;
 const TEMPERATURE_LABEL_OFFSET = 27;
 /** The curve's lowest and highest y. The space above it is for the labels. */
-const CURVE_RANGE = [CHART_HEIGHT - 14, TEMPERATURE_LABEL_OFFSET + 2];
+const CURVE_RANGE = [CHART_HEIGHT - 14, TEMPERATURE_LABEL_OFFSET + 6];
 /** A smaller spread is not stretched to the full height. */
 const MIN_SPREAD_C = 4;
 

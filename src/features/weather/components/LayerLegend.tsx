@@ -14,13 +14,16 @@ const BAR_HEIGHT = 10;
 export function LayerLegend({ layer }: { layer: WeatherLayer }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const unit = formatter.displayUnits[layer.id].symbol;
   const stopColors = layer.legend.map(stop => stop.color);
   return (
     <View style={styles.legend}>
       <CardHeading
         title={t(`weather.map.layers.${layer.id}`)}
-        note={layer.id === 'precipitation' ? t('weather.map.perHour', { unit }) : unit}
+        note={
+          layer.id === 'precipitation'
+            ? t(`weather.map.perHour.${formatter.units}`)
+            : formatter.displayUnits.temperature.symbol
+        }
       />
       {layer.isContinuous ? (
         <GradientBar stopColors={stopColors} height={BAR_HEIGHT} />

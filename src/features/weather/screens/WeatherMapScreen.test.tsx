@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeWeatherSource } from '../../../../test/FakeWeatherSource';
-import { advanceTimers, ANIMATION_MILLIS, renderApp, runEvent } from '../../../../test/renderApp';
+import { openWeather } from '../../../../test/openWeather';
+import { advanceTimers, ANIMATION_MILLIS, runEvent } from '../../../../test/renderApp';
 
 beforeEach(() => jest.setSystemTime(Date.parse('2027-01-15T12:30:00Z')));
 
 async function openMap(sourceOptions = {}, renderOptions = {}) {
-  const weatherSource = new FakeWeatherSource(sourceOptions);
-  const app = await renderApp({ route: 'WeatherMap', weatherSource, ...renderOptions });
-  await app.emitFix();
+  const app = await openWeather(sourceOptions, { route: 'WeatherMap', ...renderOptions });
   await advanceTimers(ANIMATION_MILLIS);
-  return { ...app, weatherSource };
+  return app;
 }
 
 function listTexts(pattern) {
