@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '../../../core/runtime/useFormatter';
 import { AppText } from '../../../shared/components/AppText';
@@ -15,19 +15,24 @@ import { describeOrigin } from '../utils/describeTrack';
 import { TrackThumbnail } from './TrackThumbnail';
 
 const READOUT_SIZE = 20;
+/** In a narrower window the three figures are smaller, so that they share a line. */
+const MIN_WIDE_WINDOW_WIDTH = 380;
 
 type Props = { track: TrackSummary; onOpen(trackId: string): void };
 
 function TrackFigures({ track }: { track: TrackSummary }) {
   const { formatDistance, formatQuantity } = useFormatter();
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const size = isWide ? READOUT_SIZE : 18;
+  const columnStyle = isWide && styles.column;
   return (
     <View style={styles.figures}>
-      <Readout {...formatDistance(track.distanceM)} size={READOUT_SIZE} style={styles.column} />
-      <Readout value={formatDuration(track.durationS)} size={READOUT_SIZE} style={styles.column} />
+      <Readout {...formatDistance(track.distanceM)} size={size} style={columnStyle} />
+      <Readout value={formatDuration(track.durationS)} size={size} style={columnStyle} />
       {track.gainM !== null && (
         <View style={styles.gain}>
           <Icon name="arrow-top-right" size={15} color={colors.tintOutdoor} />
-          <Readout {...formatQuantity('length', track.gainM)} size={READOUT_SIZE} />
+          <Readout {...formatQuantity('length', track.gainM)} size={size} />
         </View>
       )}
     </View>

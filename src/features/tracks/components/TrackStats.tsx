@@ -9,13 +9,15 @@ import { formatDuration } from '../../../shared/utils/formatter';
 import type { TrackSummary } from '../library/trackSummary';
 
 const SIZE = 24;
+/** The duration of a week's trek is the longest figure. */
+const COLUMN_WEIGHTS = [1, 1.12, 1];
 
 export function TrackStats({ track }: { track: TrackSummary }) {
   const { t } = useTranslation();
   const { formatDistance, formatQuantity } = useFormatter();
   return (
     <Card variant="inset" style={styles.card}>
-      <StatRow>
+      <StatRow weights={COLUMN_WEIGHTS}>
         <Stat label={t('tracks.stats.distance')} size={SIZE} {...formatDistance(track.distanceM)} />
         <Stat
           label={t('tracks.stats.duration')}
@@ -29,7 +31,7 @@ export function TrackStats({ track }: { track: TrackSummary }) {
         />
       </StatRow>
       <Divider />
-      <StatRow>
+      <StatRow weights={COLUMN_WEIGHTS}>
         <Stat
           label={t('tracks.stats.gain')}
           size={SIZE}

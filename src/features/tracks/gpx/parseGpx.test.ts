@@ -139,6 +139,11 @@ describe('unreadable files', () => {
     ['a bare ampersand', createTrackXml(POINT, 'Tea & Cake'), 'malformedAtLine'],
     ['a repeated attribute', createTrackXml('<trkpt lat="1" lat="2" lon="3"/>'), 'malformedAtLine'],
     ['an unquoted attribute', createTrackXml('<trkpt lat=1 lon=3/>'), 'malformedAtLine'],
+    [
+      'an unclosed comment that would hide points',
+      createTrackXml(`<!-- a ${POINT}<!-- b -->`),
+      'malformedAtLine',
+    ],
     ['a second root', '<gpx/><gpx/>', 'malformedAtLine'],
     ['text after the root', '<gpx/>text', 'malformedAtLine'],
     [

@@ -3,7 +3,7 @@ import { GpxError } from './GpxError';
 /** Marks the start tag of an element that began in an earlier batch. */
 export const CONTINUED_ATTRIBUTE = 'trigpoint-continued';
 
-const DEFAULT_BATCH_LENGTH = 16 * 1024;
+const DEFAULT_BATCH_LENGTH = 8 * 1024;
 const MAX_DEPTH = 64;
 /** A batch may end between the children of these elements. */
 const CONTAINER_NAMES = new Set(['gpx', 'trk', 'trkseg', 'rte']);
@@ -19,8 +19,12 @@ const TOKEN_SOURCE = [
   String.raw`${SPACE}*(<(${NAME})(${ATTRIBUTES})${SPACE}*(?:/>|>${TEXT}</\2${SPACE}*>|(>)))`,
   `${SPACE}*</(${NAME})${SPACE}*>`,
   String.raw`(<!\[CDATA\[[^]*?\]\]>|(?:[^<&]|${REFERENCE})${TEXT})`,
-  String.raw`<!--[^]*?-->|<\?[^]*?\?>|<!DOCTYPE[^[>]*>`,
+  String.raw`<!--(?:(?!<!--)[^])*?-->|<\?[^]*?\?>|<!DOCTYPE[^[>]*>`,
 ].join('|');
+const TERMINATORS = [
+  ['<!--', '-->'],
+  ['<![CDATA[', ']]>'],
+] as const;
 const ATTRIBUTE_VALUE_PATTERN = new RegExp(ATTRIBUTE_VALUE, 'g');
 
 /** A well-formed document with a `gpx` root. `fraction` is how much of the source has been read. */
@@ -49,8 +53,8 @@ function createTokenError(text: string, offset: number): GpxError {
   if (rest.startsWith('<!DOCTYPE') && rest.includes('[')) {
     return new GpxError('entities');
   }
-  const isLastToken = !rest.includes('>') || /^<(?:!--|!\[CDATA\[)/.test(rest);
-  return isLastToken ? new GpxError('truncated') : createMalformedError(text, offset);
+  const terminator = TERMINATORS.find(([start]) => rest.startsWith(start))?.[1] ?? '>';
+  return rest.includes(terminator) ? createMalformedError(text, offset) : new GpxError('truncated');
 }
 
 /**

@@ -6,8 +6,14 @@ import type { GpxPoint } from '../gpx/gpxDocument';
 const SCALES = { lat: 1e7, lon: 1e7, ele: 100, timestampMillis: 1, speedMs: 100 };
 const MAX_NAME_LENGTH = 200;
 
-const requiredColumnSchema = z.array(z.number());
-const optionalColumnSchema = z.array(z.number().nullable());
+// `z.array` runs a schema per element, which is several times slower over the million values of a long track.
+const requiredColumnSchema = z.custom<number[]>(
+  column => Array.isArray(column) && column.every(Number.isFinite),
+);
+const optionalColumnSchema = z.custom<(number | null)[]>(
+  column =>
+    Array.isArray(column) && column.every(value => value === null || typeof value === 'number'),
+);
 
 /** Each value is the scaled difference from the previous value that is not null. */
 export const pointColumnsSchema = z

@@ -49,10 +49,14 @@ export class TrekRecorder {
   /** Continues the trek that an earlier process left, recording or paused. */
   async restore(): Promise<void> {
     if (!(await this.store.load())) {
+      // The store's next change is a later read that succeeded.
+      const unsubscribe = this.store.subscribe(() => {
+        unsubscribe();
+        this.adoptStoredTrek();
+      });
       return;
     }
-    this.trek = this.store.getState().trek;
-    this.updateRegistration();
+    this.adoptStoredTrek();
     if (this.trek?.status === 'paused' && (await this.isInLibrary(this.trek))) {
       await this.save(null);
     }
@@ -64,7 +68,7 @@ export class TrekRecorder {
       if (!(await this.store.load())) {
         return;
       }
-      const trek = this.trek ?? this.store.getState().trek;
+      const { trek } = this;
       if (trek === null) {
         await this.save(createTrek(createId(), Date.now()));
       } else if (trek.status === 'paused') {
@@ -113,6 +117,11 @@ export class TrekRecorder {
           runningSinceMillis: openPoint.timestampMillis + trek.clockOffsetMillis,
         }
       : { elapsedMillis: durationMillis + standingMillis, runningSinceMillis: null };
+  }
+
+  private adoptStoredTrek(): void {
+    this.trek = this.store.getState().trek;
+    this.updateRegistration();
   }
 
   private isContinuous(trek: Trek, timeMillis: number, source: FixSource): boolean {

@@ -22,20 +22,19 @@ export type TrackProfile = {
 
 type TimedDistance = { timeMillis: number; distanceM: number };
 
-/** Returns a function that takes each point of a segment and gives its distance over time, over the window or since the segment began. */
+/** Returns a function that takes each point of a segment and gives the speed over the window that ends there. */
 function createSpeedEstimator(): (sample: TimedDistance) => number | null {
   const samples: TimedDistance[] = [];
   let startIndex = 0;
   return sample => {
     samples.push(sample);
-    const getAgeMillis = (index: number): number =>
-      sample.timeMillis - (samples[index] ?? sample).timeMillis;
-    while (getAgeMillis(startIndex + 1) >= MIN_SPEED_WINDOW_MILLIS) {
+    const windowStartMillis = sample.timeMillis - MIN_SPEED_WINDOW_MILLIS;
+    while ((samples[startIndex + 1] ?? sample).timeMillis <= windowStartMillis) {
       startIndex += 1;
     }
-    const ageMillis = getAgeMillis(startIndex);
-    const distanceM = sample.distanceM - (samples[startIndex] ?? sample).distanceM;
-    return ageMillis > 0 ? (1000 * distanceM) / ageMillis : null;
+    const start = samples[startIndex] ?? sample;
+    const elapsedS = (sample.timeMillis - start.timeMillis) / 1000;
+    return elapsedS > 0 ? (sample.distanceM - start.distanceM) / elapsedS : null;
   };
 }
 

@@ -3,8 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FakePhone } from '../../../../dev/fakes/FakePhone';
 import { advanceTimers, ANIMATION_MILLIS, renderApp, runEvent } from '../../../../test/renderApp';
 import { createClimb, createDocument, createPoint } from '../../../../test/trackFixtures';
+import { listLines, pressButton } from '../../../../test/trackScreens';
 import { serializeGpx } from '../gpx/serializeGpx';
-import { addTrack, getTrackSummaries } from '../library/trackLibrary';
+import { addTrack } from '../library/trackLibrary';
 
 const CLIMB = createDocument(createClimb(101));
 const TWO_TRACKS = {
@@ -18,11 +19,6 @@ const TWO_TRACKS = {
   ),
 };
 
-async function pressButton({ user }, name) {
-  await user.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTimers(ANIMATION_MILLIS);
-}
-
 async function importText(app, text) {
   app.phone.files.setPickedFile('walk.gpx', text);
   await pressButton(app, 'Import GPX');
@@ -35,10 +31,6 @@ async function openTrack(gpx) {
   });
   await pressButton(app, /Walk/);
   return app;
-}
-
-function listLines({ phone }, kind) {
-  return phone.map.props.lines.filter(line => line.kind === kind);
 }
 
 function listWaypointCaptions({ phone }) {
@@ -234,70 +226,5 @@ describe('track detail', () => {
     await pressButton(app, /Follow this track/);
 
     expect(listLines(app, 'guide')).toMatchObject([{ points: [{ lat: 46 }, { lat: 46.01 }] }]);
-  });
-});
-
-describe('trekking', () => {
-  async function walkLeg(app, startLat) {
-    await app.emitFix({ lat: startLat, lon: 8, speedMs: 1.5 });
-    await advanceTimers(10_000);
-    await app.emitFix({ lat: startLat + 0.0002, lon: 8, speedMs: 1.5 });
-  }
-
-  async function renderWalkedTrek() {
-    const app = await renderApp({ route: 'Trekking' });
-    await pressButton(app, 'Start');
-    await walkLeg(app, 46);
-    return app;
-  }
-
-  it('shows two segments and leaves a pause of a minute out of the duration', async () => {
-    const app = await renderWalkedTrek();
-
-    await pressButton(app, 'Pause');
-    await advanceTimers(60_000);
-    await pressButton(app, 'Resume');
-    await walkLeg(app, 46.001);
-
-    expect(listLines(app, 'track')).toHaveLength(2);
-    expect(screen.getByText('0:20')).toBeOnTheScreen();
-  });
-
-  it('saves the trek and opens it', async () => {
-    const app = await renderWalkedTrek();
-
-    await pressButton(app, 'Stop');
-    fireEvent.changeText(screen.getByLabelText('Name'), 'To the hut');
-    await pressButton(app, 'Finish and save');
-
-    expect(screen.getByRole('heading', { name: 'To the hut' })).toBeOnTheScreen();
-  });
-
-  it('is finished from the strip on Home', async () => {
-    const app = await renderWalkedTrek();
-    await pressButton(app, 'Back');
-
-    await pressButton(app, /^Stop/);
-
-    expect(getTrackSummaries(app.runtime).getState().items).toMatchObject([{ source: 'recorded' }]);
-  });
-
-  it('says that recording stops with the screen without background permission', async () => {
-    const phone = new FakePhone();
-    phone.permissions.statuses.backgroundLocation = 'requestable';
-
-    await renderApp({ phone, route: 'Trekking' });
-
-    expect(screen.getByText('Recording stops with the screen')).toBeOnTheScreen();
-  });
-
-  it('can still be stopped after location access is taken away', async () => {
-    const { phone, runtime } = await renderWalkedTrek();
-
-    phone.permissions.setAll('blocked');
-    await runEvent(() => runtime.location.refreshAccess());
-
-    expect(screen.getByText('Location access is off')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
 });
