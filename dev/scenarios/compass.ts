@@ -45,6 +45,7 @@ export const scenarios: Record<string, Scenario> = {
   onCourse: createScenario(CATHEDRAL, { magneticHeadingDeg: 65 }),
   magnetic: { ...createScenario(CATHEDRAL), steps: [{ press: 'Magnetic north' }] },
   arrived: createScenario({ ...DEFAULT_POSITION, name: null, address: null, altitudeM: null }),
+  imprecise: createScenario(CATHEDRAL, { accuracyM: 600 }),
   longName: createScenario(DISTANT_TARGET, { magneticHeadingDeg: 212, headingAccuracy: 'medium' }),
   calibration: createScenario(CATHEDRAL, { headingAccuracy: 'low' }),
   waiting: createScenario(CATHEDRAL, { hasSignal: false }),

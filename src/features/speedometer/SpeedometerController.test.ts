@@ -2,6 +2,7 @@ import { startRuntime, terminateProcess } from '../../../test/startRuntime';
 import { computeRecordingDurationS } from '../../store/recordingsStore';
 import { getSpeedometer } from './SpeedometerController';
 import { getMeterStore, getSessionStore, getTripsStore } from './store';
+import { finishTrip } from './utils/trip';
 
 const METERS_PER_DEGREE = 111_194.93;
 
@@ -161,6 +162,16 @@ describe('a trip', () => {
     expect(listTrips()).toHaveLength(1);
   });
 
+  it('stays stopped when the process ends between the two writes of Stop', async () => {
+    const { phone, runtime } = await launchWithTrip();
+    await getTripsStore(runtime).put(
+      finishTrip(getMeterStore(runtime).getState().trip, new Date()),
+    );
+    terminateProcess(phone);
+
+    expect((await launch({ phone })).getRecording()).toBeNull();
+  });
+
   it('ends when all data is deleted', async () => {
     const { phone, runtime, drive, wait, getRecording } = await launchWithTrip();
     await drive(0, 10);
@@ -170,6 +181,30 @@ describe('a trip', () => {
 
     expect(getRecording()).toBeNull();
     expect(phone.foregroundLocation.watch).toBeNull();
+  });
+});
+
+describe('the display', () => {
+  it('stays on while a trip records behind another screen', async () => {
+    const { phone } = await launchWithTrip();
+
+    expect(phone.keepAwake.holderCount).toBe(1);
+  });
+
+  it('is released when the trip stops', async () => {
+    const { phone, speedometer } = await launchWithTrip();
+
+    await speedometer.stopTrip();
+
+    expect(phone.keepAwake.holderCount).toBe(0);
+  });
+
+  it('is released in the background', async () => {
+    const { phone } = await launchWithTrip();
+
+    phone.appLifecycle.set(false);
+
+    expect(phone.keepAwake.holderCount).toBe(0);
   });
 });
 

@@ -19,6 +19,7 @@ import { type ActiveTrip, addTripProgress, createTrip, finishTrip } from './util
 class SpeedometerController {
   private odometer = createOdometer();
   private registration: LocationRegistration | null = null;
+  private releaseKeepAwake: Unsubscribe | null = null;
   private screenCount = 0;
   private readonly meter;
   private readonly session;
@@ -40,20 +41,21 @@ class SpeedometerController {
     location.subscribe(state => selectLiveFix(state) === null && this.clearOverSpeed());
     this.meter.subscribe(() => {
       this.publishRecording();
-      this.updateRegistration();
+      this.updateMeasuring();
     });
     await this.meter.load();
+    await this.discardTripIfFinished();
     this.publishRecording();
-    this.updateRegistration();
+    this.updateMeasuring();
   }
 
   /** Measures until the returned function is called. */
   attachScreen(): Unsubscribe {
     this.screenCount += 1;
-    this.updateRegistration();
+    this.updateMeasuring();
     return () => {
       this.screenCount -= 1;
-      this.updateRegistration();
+      this.updateMeasuring();
     };
   }
 
@@ -91,6 +93,18 @@ class SpeedometerController {
     await this.meter.update({ odometerM: 0 });
   }
 
+  /** Stopping takes two writes, and the process can end between them. */
+  private async discardTripIfFinished(): Promise<void> {
+    const { trip } = this.meter.getState();
+    if (trip === null) {
+      return;
+    }
+    const trips = getTripsStore(this.runtime);
+    if ((await trips.load()) && trips.getState().items.some(({ id }) => id === trip.id)) {
+      await this.discardTrip();
+    }
+  }
+
   /** The active trip, with its duration brought up to the present. */
   private getTimedTrip(): ActiveTrip | null {
     const { trip } = this.meter.getState();
@@ -118,6 +132,7 @@ class SpeedometerController {
 
   private handleForegroundChange(isForeground: boolean): void {
     this.restartMeasuring();
+    this.updateMeasuring();
     const trip = this.getTimedTrip();
     if (trip === null) {
       return;
@@ -128,8 +143,23 @@ class SpeedometerController {
     }
   }
 
-  private updateRegistration(): void {
+  private updateMeasuring(): void {
     const isNeeded = this.screenCount > 0 || this.meter.getState().trip !== null;
+    this.setRegistered(isNeeded);
+    this.setKeepAwake(isNeeded && this.runtime.stores.device.getState().isForeground);
+  }
+
+  /** A display timeout moves the app to the background, which would pause the trip on any screen. */
+  private setKeepAwake(isNeeded: boolean): void {
+    if (isNeeded) {
+      this.releaseKeepAwake ??= this.runtime.services.keepAwake.acquire();
+    } else {
+      this.releaseKeepAwake?.();
+      this.releaseKeepAwake = null;
+    }
+  }
+
+  private setRegistered(isNeeded: boolean): void {
     if (isNeeded && this.registration === null) {
       this.registration = this.runtime.location.register({
         ...HIGH_RATE,

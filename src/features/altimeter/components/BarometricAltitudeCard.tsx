@@ -11,6 +11,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { Stat, StatRow } from '../../../shared/components/Stat';
 import { colors, sizes, spacing } from '../../../shared/constants/theme';
 import { describeAge } from '../../../shared/utils/describe';
+import { formatSignedNumber } from '../../../shared/utils/formatSignedNumber';
 import { selectLiveFix } from '../../../store/locationStore';
 import { computeBarometricAltitudeM, STANDARD_SEA_LEVEL_HPA } from '../utils/atmosphere';
 import { type Calibration, isCalibrationCurrent } from '../utils/calibration';
@@ -48,14 +49,14 @@ function CalibrationStatus({ calibration, nowMillis }: Omit<Props, 'pressureHpa'
 
 export function BarometricAltitudeCard({ pressureHpa, calibration, nowMillis }: Props) {
   const { t } = useTranslation();
-  const { displayUnits, formatQuantity, formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const [isCalibrating, setIsCalibrating] = useState(false);
   const gpsAltitudeM = useLocation(state => selectLiveFix(state)?.altitudeM ?? null);
   const seaLevelHpa = calibration?.seaLevelHpa ?? STANDARD_SEA_LEVEL_HPA;
   const altitudeM =
     pressureHpa === null ? null : computeBarometricAltitudeM(pressureHpa, seaLevelHpa);
   // Taken between the rounded values, so that it matches the two readouts.
-  const { fromStored, symbol } = displayUnits.length;
+  const { fromStored, symbol } = formatter.displayUnits.length;
   const difference =
     altitudeM === null || gpsAltitudeM === null
       ? null
@@ -66,12 +67,12 @@ export function BarometricAltitudeCard({ pressureHpa, calibration, nowMillis }: 
       <StatRow weights={[1.65, 1]}>
         <Stat
           label={t('altimeter.barometric')}
-          {...formatQuantity('length', altitudeM)}
+          {...formatter.formatQuantity('length', altitudeM)}
           size={STAT_SIZE}
         />
         <Stat
           label={t('altimeter.difference')}
-          value={`${(difference ?? 0) > 0 ? '+' : ''}${formatNumber(difference)}`}
+          value={formatSignedNumber(formatter, difference)}
           unit={symbol}
           size={STAT_SIZE}
         />

@@ -40,7 +40,7 @@ export function CalibrationSheet({ pressureHpa, isCalibrated, onClose }: Props) 
     <PromptSheet
       title={t('altimeter.calibration.title')}
       field={{
-        label: t('altimeter.calibration.field', { unit: formatter.displayUnits.length.symbol }),
+        label: t(`altimeter.calibration.field.${formatter.units}`),
         hint: t('altimeter.calibration.hint'),
         // The numeric keypad of iOS has no minus sign.
         keyboardType:

@@ -75,7 +75,12 @@ export function PressureCard({ pressureHpa, nowMillis }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm + 2, paddingVertical: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   pressure: { marginTop: -spacing.xs, marginBottom: -spacing.xs },
   seaLevel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

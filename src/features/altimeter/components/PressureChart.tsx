@@ -8,7 +8,11 @@ import { AppText } from '../../../shared/components/AppText';
 import { type ChartPoint, LineChart } from '../../../shared/components/LineChart';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { describeAge } from '../../../shared/utils/describe';
-import { HISTORY_MILLIS, levelSamples, type PressureSample } from '../utils/pressureHistory';
+import {
+  HISTORY_MILLIS,
+  correctSamplesForAltitude,
+  type PressureSample,
+} from '../utils/pressureHistory';
 
 const HEIGHT = 112;
 const AXIS_WIDTH = 40;
@@ -22,12 +26,14 @@ export const PressureChart = memo(function PressureChartContent({ samples, nowMi
   const { t } = useTranslation();
   const { units, displayUnits, formatNumber } = useFormatter();
   const { fromStored } = displayUnits.pressure;
-  const points = levelSamples(samples, nowMillis).flatMap((sample, index, all): ChartPoint[] => {
-    const x = sample.timestampMillis;
-    const point = { x, y: fromStored(sample.pressureHpa) };
-    const gapMillis = x - (all[index - 1] ?? sample).timestampMillis;
-    return gapMillis > MAX_LINE_GAP_MILLIS ? [{ x, y: null }, point] : [point];
-  });
+  const points = correctSamplesForAltitude(samples, nowMillis).flatMap(
+    (sample, index, all): ChartPoint[] => {
+      const x = sample.timestampMillis;
+      const point = { x, y: fromStored(sample.pressureHpa) };
+      const gapMillis = x - (all[index - 1] ?? sample).timestampMillis;
+      return gapMillis > MAX_LINE_GAP_MILLIS ? [{ x, y: null }, point] : [point];
+    },
+  );
   const isGap = (index: number): boolean => (points[index]?.y ?? null) === null;
   const isolatedPoints = points
     .slice(0, -1)

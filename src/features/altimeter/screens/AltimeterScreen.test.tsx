@@ -24,7 +24,7 @@ async function renderAltimeter(options) {
 
   async function calibrateTo(elevationText) {
     await press('Calibrate');
-    await app.user.paste(screen.getByLabelText('Known elevation in m'), elevationText);
+    await app.user.paste(screen.getByLabelText('Known elevation in metres'), elevationText);
     await press('Use this elevation');
   }
 
@@ -85,6 +85,37 @@ describe('readings', () => {
     await emitFix({ altitudeM: 500 });
 
     expect(screen.getByText('500 m')).toBeOnTheScreen();
+  });
+});
+
+describe('satellite count', () => {
+  const SIGNALS = [3, 7, 7, 12, 20].map(satelliteId => ({
+    constellation: 'gps',
+    satelliteId,
+    cn0DbHz: 40,
+    azimuthDeg: 120,
+    elevationDeg: 40,
+    isUsedInFix: true,
+  }));
+
+  async function renderWithSignals() {
+    const { phone, emitFix } = await renderAltimeter();
+    await emitFix();
+    await runEvent(() => phone.gnss.signals.emit(SIGNALS));
+  }
+
+  it('includes a satellite with two frequencies once', async () => {
+    await renderWithSignals();
+
+    expect(screen.getByText('4 satellites')).toBeOnTheScreen();
+  });
+
+  it('is hidden when the receiver stops reporting', async () => {
+    await renderWithSignals();
+
+    await advanceTimers(10_000);
+
+    expect(screen.queryByText('4 satellites')).toBeNull();
   });
 });
 

@@ -10,9 +10,9 @@ import { useNow } from '../../../core/runtime/useNow';
 import { Banner } from '../../../shared/components/Banner';
 import { Screen } from '../../../shared/components/Screen';
 import { BarometricAltitudeCard } from '../components/BarometricAltitudeCard';
-import { FixChip } from '../components/FixChip';
 import { GpsAltitudeCard } from '../components/GpsAltitudeCard';
 import { PressureCard } from '../components/PressureCard';
+import { SatelliteCountChip } from '../components/SatelliteCountChip';
 import { useBarometer } from '../hooks/useBarometer';
 import { getAltimeterStore } from '../store';
 
@@ -32,7 +32,7 @@ export function AltimeterScreen() {
 
   if (hasBarometer) {
     return (
-      <Screen title={title} headerTrailing={<FixChip />}>
+      <Screen title={title} headerTrailing={<SatelliteCountChip />}>
         <LocationBanner />
         <GpsAltitudeCard />
         <BarometricAltitudeCard
@@ -46,7 +46,7 @@ export function AltimeterScreen() {
   }
   return (
     <LocationGuard title={title} explanation={t('altimeter.locationExplanation')}>
-      <Screen title={title} headerTrailing={<FixChip />}>
+      <Screen title={title} headerTrailing={<SatelliteCountChip />}>
         <LocationBanner />
         <GpsAltitudeCard />
         {/* iPhones have a barometer, which stays silent without the Motion & Fitness permission. */}

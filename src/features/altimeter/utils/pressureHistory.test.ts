@@ -1,5 +1,9 @@
 import { createGaussianSource } from '../../../../test/simulateFixes';
-import { addPressureSample, computePressureTrend, levelSamples } from './pressureHistory';
+import {
+  addPressureSample,
+  computePressureTrend,
+  correctSamplesForAltitude,
+} from './pressureHistory';
 
 const MINUTE_MILLIS = 60_000;
 const NOW_MILLIS = Date.UTC(2027, 0, 1);
@@ -44,13 +48,16 @@ describe('chart', () => {
   it('shows an earlier, lower sample as it would have read at the latest altitude', () => {
     const samples = [createSample(60, 1013.25), createSample(0, PRESSURE_AT_200_M_HPA, 200)];
 
-    expect(levelSamples(samples, NOW_MILLIS)[0].pressureHpa).toBeCloseTo(PRESSURE_AT_200_M_HPA, 1);
+    expect(correctSamplesForAltitude(samples, NOW_MILLIS)[0].pressureHpa).toBeCloseTo(
+      PRESSURE_AT_200_M_HPA,
+      1,
+    );
   });
 
   it('leaves a sample unchanged when the altitudes differ only by GPS noise', () => {
     const samples = [createSample(60, 1000, 7), createSample(0, 1000, 0)];
 
-    expect(levelSamples(samples, NOW_MILLIS)[0].pressureHpa).toBe(1000);
+    expect(correctSamplesForAltitude(samples, NOW_MILLIS)[0].pressureHpa).toBe(1000);
   });
 });
 

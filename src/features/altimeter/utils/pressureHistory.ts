@@ -32,7 +32,7 @@ export type PressureTrend =
   | { state: 'collecting' | 'heightChanged' | 'uncertain' };
 
 /** A sample as it would have read at the altitude of the latest sample. */
-type LevelledSample = {
+type CorrectedSample = {
   timestampMillis: number;
   /** Corrected only when the height difference exceeds GPS noise, which would otherwise roughen the line. */
   pressureHpa: number;
@@ -59,7 +59,7 @@ export function addPressureSample(
   return [...listRecentSamples(pastSamples, sample.timestampMillis), sample];
 }
 
-function levelSample(sample: PressureSample, latest: PressureSample): LevelledSample {
+function correctSample(sample: PressureSample, latest: PressureSample): CorrectedSample {
   const { timestampMillis, pressureHpa, altitudeM } = sample;
   const computeCorrectionHpa = (toAltitudeM: number): number =>
     pressureHpa * (computePressureRatio(toAltitudeM) / computePressureRatio(altitudeM) - 1);
@@ -76,14 +76,17 @@ function levelSample(sample: PressureSample, latest: PressureSample): LevelledSa
 }
 
 /** The last six hours at the altitude of the latest sample, without samples from far above or below it. */
-export function levelSamples(samples: PressureSample[], nowMillis: number): LevelledSample[] {
+export function correctSamplesForAltitude(
+  samples: PressureSample[],
+  nowMillis: number,
+): CorrectedSample[] {
   const latest = samples.at(-1);
   if (latest === undefined) {
     return [];
   }
   return listRecentSamples(samples, nowMillis)
     .filter(sample => Math.abs(sample.altitudeM - latest.altitudeM) <= MAX_CORRECTED_HEIGHT_M)
-    .map(sample => levelSample(sample, latest));
+    .map(sample => correctSample(sample, latest));
 }
 
 /** Compares the latest sample with the one nearest to three hours before it. */
@@ -97,7 +100,7 @@ export function computePressureTrend(samples: PressureSample[], nowMillis: numbe
   const isOldEnough = (sample: Timed): boolean => getSpanMillis(sample) >= MIN_TREND_SPAN_MILLIS;
   const getSpanErrorMillis = (sample: Timed): number =>
     Math.abs(getSpanMillis(sample) - PREFERRED_TREND_SPAN_MILLIS);
-  const [baseline] = levelSamples(samples, nowMillis)
+  const [baseline] = correctSamplesForAltitude(samples, nowMillis)
     .filter(isOldEnough)
     .sort((first, second) => getSpanErrorMillis(first) - getSpanErrorMillis(second));
   if (baseline === undefined) {

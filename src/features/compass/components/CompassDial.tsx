@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
+import { DialFrame } from '../../../shared/components/DialFrame';
 import { colors, DISABLED_OPACITY } from '../../../shared/constants/theme';
-import { useElementSize } from '../../../shared/hooks/useElementSize';
 import { buildTicksPath } from '../../../shared/utils/dialGeometry';
 import { CompassRose } from './CompassRose';
-import { CENTER, DIAL_RADIUS, DialLayer, VIEW_SIZE } from './DialLayer';
+import { CENTER, DIAL_RADIUS, DIAL_SIZE, DialLayer } from './DialLayer';
 import { TargetPointer } from './TargetPointer';
 
-const MAX_SIZE = 440;
 const INDEX_PATH = buildTicksPath(CENTER, DIAL_RADIUS + 10, 34, [0]);
 
 type Props = {
@@ -22,44 +21,25 @@ type Props = {
   pointerColor: string;
 };
 
-/** Fills the height that the rest of the screen leaves. */
 export const CompassDial = memo(function CompassDialContent(props: Props) {
   const { magneticDialDeg, correctionDeg, hasHeading, bearingDeg, pointerColor } = props;
-  const [area, handleLayout] = useElementSize({ width: VIEW_SIZE, height: VIEW_SIZE });
-  const size = Math.min(MAX_SIZE, area.width, area.height);
   const headingDeg = useDerivedValue(() => magneticDialDeg.get() + correctionDeg);
   return (
-    <View aria-hidden style={styles.area} onLayout={handleLayout}>
-      <View style={[styles.dial, { width: size, height: size }, !hasHeading && styles.waiting]}>
-        <CompassRose
-          size={size}
-          headingDeg={headingDeg}
-          hasNeedle={hasHeading && bearingDeg === null}
-        />
-        <DialLayer size={size}>
+    <DialFrame size={DIAL_SIZE} minSize={232}>
+      <View aria-hidden style={[styles.dial, !hasHeading && styles.waiting]}>
+        <CompassRose headingDeg={headingDeg} hasNeedle={hasHeading && bearingDeg === null} />
+        <DialLayer>
           <Path d={INDEX_PATH} stroke={colors.text} strokeWidth={3} strokeLinecap="round" />
         </DialLayer>
         {hasHeading && bearingDeg !== null && (
-          <TargetPointer
-            size={size}
-            bearingDeg={bearingDeg}
-            headingDeg={headingDeg}
-            color={pointerColor}
-          />
+          <TargetPointer bearingDeg={bearingDeg} headingDeg={headingDeg} color={pointerColor} />
         )}
       </View>
-    </View>
+    </DialFrame>
   );
 });
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: 232, alignItems: 'center', justifyContent: 'center' },
-  dial: {
-    position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
+  dial: { width: DIAL_SIZE, height: DIAL_SIZE, alignItems: 'center', justifyContent: 'center' },
   waiting: { opacity: DISABLED_OPACITY },
 });

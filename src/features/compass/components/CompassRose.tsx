@@ -6,11 +6,13 @@ import { Circle, Path } from 'react-native-svg';
 import { AppText } from '../../../shared/components/AppText';
 import { Glow } from '../../../shared/components/Glow';
 import { colors, fonts } from '../../../shared/constants/theme';
+import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { describeDirection } from '../../../shared/utils/describe';
 import { buildTicksPath, listSteps } from '../../../shared/utils/dialGeometry';
-import { CENTER, DIAL_RADIUS, DialLayer, HUB_RADIUS, VIEW_SIZE } from './DialLayer';
+import { CENTER, DIAL_RADIUS, DialLayer } from './DialLayer';
 import { UprightMark } from './UprightMark';
 
+const HUB_RADIUS = 84;
 const TICK_RADIUS = DIAL_RADIUS - 4;
 const NUMBER_RADIUS = 166;
 const CARDINAL_RADIUS = 106;
@@ -22,15 +24,12 @@ const MAJOR_TICKS = buildTicksPath(CENTER, TICK_RADIUS, 16, listSteps(30, 330, 3
 const NORTH_TICK = buildTicksPath(CENTER, TICK_RADIUS, 16, [0]);
 const HUB_TICKS = buildTicksPath(CENTER, HUB_RADIUS, 8, listSteps(45, 315, 90));
 
-type Props = { size: number; headingDeg: SharedValue<number>; hasNeedle: boolean };
+type Props = { headingDeg: SharedValue<number>; hasNeedle: boolean };
 
 /** The graduated card. It turns on the UI thread, so a new heading does not render it. */
-export const CompassRose = memo(function CompassRoseContent({
-  size,
-  headingDeg,
-  hasNeedle,
-}: Props) {
-  const scale = size / VIEW_SIZE;
+export const CompassRose = memo(function CompassRoseContent({ headingDeg, hasNeedle }: Props) {
+  // A short window scales the dial down, so its numbers start larger.
+  const numberSize = useIsShortWindow() ? 18 : 15;
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${-headingDeg.get()}deg` }],
   }));
@@ -38,7 +37,7 @@ export const CompassRose = memo(function CompassRoseContent({
   return (
     <>
       <Animated.View testID="compassRose" style={[StyleSheet.absoluteFill, rotationStyle]}>
-        <DialLayer size={size}>
+        <DialLayer>
           <Circle {...circleProps} r={DIAL_RADIUS} fill={colors.surface} />
           <Circle {...circleProps} r={HUB_RADIUS} fill={colors.background} />
           <Glow
@@ -66,13 +65,13 @@ export const CompassRose = memo(function CompassRoseContent({
         <UprightMark
           key={bearingDeg}
           bearingDeg={bearingDeg}
-          radius={NUMBER_RADIUS * scale}
+          radius={NUMBER_RADIUS}
           headingDeg={headingDeg}
         >
           <AppText
             color={colors.textSecondary}
             maxFontSizeMultiplier={1}
-            style={[styles.number, { fontSize: Math.max(12, 15 * scale) }]}
+            style={[styles.number, { fontSize: numberSize }]}
           >
             {bearingDeg}
           </AppText>
@@ -82,14 +81,14 @@ export const CompassRose = memo(function CompassRoseContent({
         <UprightMark
           key={bearingDeg}
           bearingDeg={bearingDeg}
-          radius={CARDINAL_RADIUS * scale}
+          radius={CARDINAL_RADIUS}
           headingDeg={headingDeg}
         >
           <AppText
             variant="title"
             color={bearingDeg === 0 ? colors.danger : colors.text}
             maxFontSizeMultiplier={1}
-            style={[styles.cardinal, { fontSize: 22 * scale }]}
+            style={styles.cardinal}
           >
             {describeDirection(bearingDeg)}
           </AppText>
@@ -101,5 +100,5 @@ export const CompassRose = memo(function CompassRoseContent({
 
 const styles = StyleSheet.create({
   number: { fontFamily: fonts.readoutUnit },
-  cardinal: { fontFamily: fonts.semiBold },
+  cardinal: { fontFamily: fonts.semiBold, fontSize: 22 },
 });

@@ -14,16 +14,28 @@ import { ALIGNED_DEG, type Guidance } from '../utils/guidance';
 import { TargetSheet } from './TargetSheet';
 
 const STAT_SIZE = 36;
-const LONG_DISTANCE_STAT_SIZE = 24;
+const COMPACT_STAT_SIZE = 24;
 
 type GuidanceProps = { guidance: Guidance | null; turnDeg: number | null };
 
 function TurnStat({ guidance, turnDeg, size }: GuidanceProps & { size: number }) {
   const { t } = useTranslation();
+  const { formatAccuracy } = useFormatter();
   const successProps = { size, color: colors.success, labelColor: colors.success };
   if (guidance?.state === 'arrived') {
     return (
       <Stat label={t('compass.turn.arrived')} value={t('compass.turn.here')} {...successProps} />
+    );
+  }
+  if (guidance?.state === 'imprecise') {
+    return (
+      <Stat
+        label={t('compass.turn.imprecise')}
+        {...formatAccuracy(guidance.accuracyM)}
+        size={size}
+        color={colors.warning}
+        labelColor={colors.warning}
+      />
     );
   }
   if (turnDeg === null) {
@@ -51,7 +63,8 @@ export function TargetCard({ target, guidance, turnDeg }: Props) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
   const distance = formatDistance(guidance?.distanceM ?? null);
-  const size = distance.value.length > 4 ? LONG_DISTANCE_STAT_SIZE : STAT_SIZE;
+  const isCompact = distance.value.length > 4 || guidance?.state === 'imprecise';
+  const size = isCompact ? COMPACT_STAT_SIZE : STAT_SIZE;
 
   return (
     <Card variant="list">

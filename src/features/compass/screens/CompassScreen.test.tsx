@@ -157,6 +157,24 @@ describe('target', () => {
     expect(screen.queryByTestId('targetArrow', { includeHiddenElements: true })).toBeNull();
   });
 
+  it('names the accuracy when it is too poor for an arrow', async () => {
+    const { emitFix, turnTo } = await renderCompass({ seed: seedTarget });
+
+    await emitFix({ ...POSITION, lat: -80.0095, accuracyM: 90 });
+    await turnTo(20);
+
+    expect(screen.getByText('±90 m')).toBeOnTheScreen();
+  });
+
+  it('keeps the display on while the arrow guides', async () => {
+    const { phone, emitFix, turnTo } = await renderCompass({ seed: seedTarget });
+
+    await emitFix(POSITION);
+    await turnTo(20);
+
+    expect(phone.keepAwake.holderCount).toBe(1);
+  });
+
   it('is set from a saved place', async () => {
     const place = { ...POSITION, id: 'a', name: 'Depot', alt: null, address: null, note: '' };
     const { runtime, press } = await renderCompass({

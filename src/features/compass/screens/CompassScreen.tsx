@@ -1,18 +1,19 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LocationBanner } from '../../../core/location/LocationBanner';
+import { useCanLocate } from '../../../core/location/useCanLocate';
 import { useLocation, useLocationUpdates } from '../../../core/location/useLocation';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
+import { computeDisplayedTurnDeg } from '../../../core/sensors/turn';
 import { useAlignmentTick } from '../../../core/sensors/useAlignmentTick';
 import { Banner } from '../../../shared/components/Banner';
 import { Chip, HEADER_CHIP_STYLE } from '../../../shared/components/Chip';
+import { DialHeadline } from '../../../shared/components/DialHeadline';
 import { FullState } from '../../../shared/components/FullState';
-import { Readout } from '../../../shared/components/Readout';
 import { Screen } from '../../../shared/components/Screen';
-import { colors, spacing } from '../../../shared/constants/theme';
+import { colors } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { describeDirection } from '../../../shared/utils/describe';
 import { formatBearing } from '../../../shared/utils/formatter';
@@ -21,10 +22,9 @@ import { CompassDial } from '../components/CompassDial';
 import { NorthSelector } from '../components/NorthSelector';
 import { TargetCard } from '../components/TargetCard';
 import { useCompass } from '../hooks/useCompass';
-import { ALIGNED_DEG, computeGuidance, computeTurnDeg } from '../utils/guidance';
+import { ALIGNED_DEG, computeGuidance } from '../utils/guidance';
 
 const SENSOR_INTERVAL_MILLIS = 16;
-const MIN_TALL_WINDOW_HEIGHT = 720;
 const ALIGNMENT_THRESHOLDS = { alignedDeg: ALIGNED_DEG, rearmDeg: 8 };
 
 const ACCURACY_CHIPS = {
@@ -32,22 +32,6 @@ const ACCURACY_CHIPS = {
   medium: { tone: 'neutral', icon: 'approximately-equal' },
   low: { tone: 'warning', icon: 'alert' },
 } as const;
-
-function HeadingReadout({ headingDeg }: { headingDeg: number | null }) {
-  const size = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 72 : 48;
-  return (
-    <View accessible style={styles.readout}>
-      <Readout value={formatBearing(headingDeg)} size={size} />
-      {headingDeg !== null && (
-        <Readout
-          value={describeDirection(headingDeg)}
-          size={size * 0.56}
-          color={colors.textSecondary}
-        />
-      )}
-    </View>
-  );
-}
 
 export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>) {
   const { t } = useTranslation();
@@ -64,14 +48,17 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>) {
   const compass = useCompass(SENSOR_INTERVAL_MILLIS);
   const { accuracy, headingDeg, declinationDeg, correctionDeg } = compass;
   const target = useStore(compassTarget, state => state.target);
-  const canLocate = useLocation(state => state.permission === 'granted' && state.isLocationEnabled);
+  const canLocate = useCanLocate();
+  const northDeg = compass.northRef === 'true' ? 0 : (declinationDeg ?? 0);
   const guidance = useLocation(state => {
     const fix = selectLiveFix(state);
-    return fix && target && computeGuidance(fix, target, (declinationDeg ?? 0) - correctionDeg);
+    return fix && target && computeGuidance(fix, target, northDeg);
   });
   const bearingDeg = guidance?.bearingDeg ?? null;
   const turnDeg =
-    headingDeg === null || bearingDeg === null ? null : computeTurnDeg(headingDeg, bearingDeg);
+    headingDeg === null || bearingDeg === null
+      ? null
+      : computeDisplayedTurnDeg(headingDeg, bearingDeg);
   const isAligned = turnDeg !== null && Math.abs(turnDeg) <= ALIGNED_DEG;
   useAlignmentTick(turnDeg, ALIGNMENT_THRESHOLDS);
 
@@ -119,7 +106,10 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>) {
         />
       )}
       {locationBanner}
-      <HeadingReadout headingDeg={headingDeg} />
+      <DialHeadline
+        value={formatBearing(headingDeg)}
+        caption={headingDeg === null ? null : describeDirection(headingDeg)}
+      />
       <CompassDial
         magneticDialDeg={compass.dialDeg}
         correctionDeg={correctionDeg}
@@ -132,13 +122,3 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  readout: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    marginVertical: -spacing.sm,
-  },
-});

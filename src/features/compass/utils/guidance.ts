@@ -3,7 +3,6 @@ import {
   computeBearingDeg,
   computeDistanceM,
   normalizeBearingDeg,
-  normalizeSignedDeg,
 } from '../../../shared/utils/geodesy';
 
 const MIN_ARRIVAL_RADIUS_M = 5;
@@ -17,20 +16,15 @@ export type Guidance =
   /** `bearingDeg` is measured from the chosen north. */
   | { state: 'guiding'; distanceM: number; bearingDeg: number }
   /** The target lies within the position's accuracy, where a bearing would be noise. */
-  | { state: 'arrived' | 'imprecise'; distanceM: number; bearingDeg: null };
+  | { state: 'arrived' | 'imprecise'; distanceM: number; bearingDeg: null; accuracyM: number };
 
 /** `northDeg` is the true bearing of the chosen north: 0, or the declination for magnetic north. */
 export function computeGuidance(fix: Fix, target: LatLon, northDeg: number): Guidance {
   const distanceM = computeDistanceM(fix, target);
   if (distanceM <= Math.max(MIN_ARRIVAL_RADIUS_M, fix.accuracyM)) {
     const state = fix.accuracyM <= MAX_ARRIVAL_ACCURACY_M ? 'arrived' : 'imprecise';
-    return { state, distanceM, bearingDeg: null };
+    return { state, distanceM, bearingDeg: null, accuracyM: fix.accuracyM };
   }
   const bearingDeg = normalizeBearingDeg(computeBearingDeg(fix, target) - northDeg);
   return { state: 'guiding', distanceM, bearingDeg };
-}
-
-/** The shortest turn between the two angles as they are displayed. Positive is to the right. */
-export function computeTurnDeg(headingDeg: number, bearingDeg: number): number {
-  return normalizeSignedDeg(Math.round(bearingDeg) - Math.round(headingDeg));
 }

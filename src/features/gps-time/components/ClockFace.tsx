@@ -77,7 +77,7 @@ export function ClockFace({ utcMillis, label, icon, color }: Props) {
   const { formatDateTime } = useFormatter();
   const hasTime = utcMillis !== null;
   return (
-    <DialFrame size={SIZE} minSize={290}>
+    <DialFrame size={SIZE} minSize={240}>
       <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill} aria-hidden>
         <Circle
           cx={CENTER.x}

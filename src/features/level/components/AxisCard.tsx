@@ -7,6 +7,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Stat } from '../../../shared/components/Stat';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { formatSignedNumber } from '../../../shared/utils/formatSignedNumber';
 import { MISSING_VALUE } from '../../../shared/utils/formatter';
 import type { TiltReading } from '../hooks/useTilt';
@@ -17,7 +18,6 @@ type Props = {
   axis: keyof Tilt;
   tilt: SharedValue<Tilt>;
   reading: TiltReading | null;
-  isCompact: boolean;
 };
 
 function classifyAngle(angleDeg: number): 'zero' | 'positive' | 'negative' {
@@ -27,9 +27,10 @@ function classifyAngle(angleDeg: number): 'zero' | 'positive' | 'negative' {
   return angleDeg > 0 ? 'positive' : 'negative';
 }
 
-export function AxisCard({ axis, tilt, reading, isCompact }: Props) {
+export function AxisCard({ axis, tilt, reading }: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isCompact = useIsShortWindow();
   const angleDeg = reading?.[axis] ?? 0;
   const direction = classifyAngle(angleDeg);
   const mode = reading && isEdgePose(reading.pose) ? 'edge' : 'flat';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
@@ -10,6 +10,7 @@ import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { Chip, HEADER_CHIP_STYLE } from '../../../shared/components/Chip';
 import { DialFrame } from '../../../shared/components/DialFrame';
+import { DialHeadline } from '../../../shared/components/DialHeadline';
 import { FullState } from '../../../shared/components/FullState';
 import { Readout } from '../../../shared/components/Readout';
 import { Screen } from '../../../shared/components/Screen';
@@ -25,7 +26,6 @@ import { getLevelStore } from '../store';
 import { EDGE_ROTATIONS_DEG, isEdgePose, LEVEL_TOLERANCE_DEG } from '../utils/tilt';
 
 const SENSOR_INTERVAL_MILLIS = 16;
-const MIN_TALL_WINDOW_HEIGHT = 720;
 const TICK_THRESHOLDS = { alignedDeg: LEVEL_TOLERANCE_DEG, rearmDeg: 0.6 };
 
 const STATUS_CHIPS = {
@@ -37,7 +37,6 @@ const STATUS_CHIPS = {
 export function LevelScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const calibration = useCalibration();
   const { status, bubbleTilt, reading } = useTilt(SENSOR_INTERVAL_MILLIS, calibration.addSample);
   const pose = reading?.pose ?? 'faceUp';
@@ -94,18 +93,7 @@ export function LevelScreen() {
 
   return (
     <Screen title={t('level.name')} headerTrailing={chip} footer={footer}>
-      {!isEdgePose(pose) && (
-        <View accessible style={styles.readout}>
-          <Readout value={slopeText} size={isCompact ? 48 : 72} />
-          {reading && (
-            <Readout
-              value={t('level.tilt')}
-              size={isCompact ? 28 : 40}
-              color={colors.textSecondary}
-            />
-          )}
-        </View>
-      )}
+      {!isEdgePose(pose) && <DialHeadline value={slopeText} caption={reading && t('level.tilt')} />}
       <DialFrame size={DIAL_SIZE} minSize={200}>
         {isEdgePose(pose) ? (
           <EdgeDial tilt={bubbleTilt} rotationDeg={EDGE_ROTATIONS_DEG[pose]} color={bubbleColor}>
@@ -116,20 +104,11 @@ export function LevelScreen() {
         )}
       </DialFrame>
       <View style={styles.axes}>
-        <AxisCard axis="xDeg" tilt={bubbleTilt} reading={reading} isCompact={isCompact} />
-        <AxisCard axis="yDeg" tilt={bubbleTilt} reading={reading} isCompact={isCompact} />
+        <AxisCard axis="xDeg" tilt={bubbleTilt} reading={reading} />
+        <AxisCard axis="yDeg" tilt={bubbleTilt} reading={reading} />
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  readout: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    marginVertical: -spacing.sm,
-  },
-  axes: { flexDirection: 'row', gap: spacing.md },
-});
+const styles = StyleSheet.create({ axes: { flexDirection: 'row', gap: spacing.md } });

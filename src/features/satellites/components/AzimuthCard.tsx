@@ -4,6 +4,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { useFormatter } from '../../../core/runtime/useFormatter';
 import { useKeepAwake } from '../../../core/runtime/useKeepAwake';
+import { computeDisplayedTurnDeg } from '../../../core/sensors/turn';
 import { useAlignmentTick } from '../../../core/sensors/useAlignmentTick';
 import { useHeading } from '../../../core/sensors/useHeading';
 import { AppText } from '../../../shared/components/AppText';
@@ -14,7 +15,7 @@ import { Readout } from '../../../shared/components/Readout';
 import { SectionHeader } from '../../../shared/components/SectionHeader';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { formatBearing } from '../../../shared/utils/formatter';
-import { normalizeBearingDeg, normalizeSignedDeg } from '../../../shared/utils/geodesy';
+import { normalizeBearingDeg } from '../../../shared/utils/geodesy';
 import { AzimuthDial, LABEL_STEP_DEG } from './AzimuthDial';
 
 const SENSOR_INTERVAL_MILLIS = 16;
@@ -38,9 +39,8 @@ export function AzimuthCard({ azimuthDeg, declinationDeg }: Props) {
   const { formatNumber } = useFormatter();
   const { status, dialDeg, magneticDeg, accuracy } = useHeading(SENSOR_INTERVAL_MILLIS);
   const hasHeading = magneticDeg !== null;
-  const headingDeg = hasHeading ? Math.round(magneticDeg + declinationDeg) : null;
-  const turnDeg =
-    headingDeg === null ? null : normalizeSignedDeg(Math.round(azimuthDeg) - headingDeg);
+  const headingDeg = hasHeading ? magneticDeg + declinationDeg : null;
+  const turnDeg = headingDeg === null ? null : computeDisplayedTurnDeg(headingDeg, azimuthDeg);
   const isAligned = turnDeg !== null && Math.abs(turnDeg) <= THRESHOLDS.alignedDeg;
   const dialHeadingDeg = useDerivedValue(() =>
     hasHeading ? dialDeg.get() + declinationDeg : azimuthDeg,

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { computeTurnDeg } from '../../../core/sensors/turn';
 import { Glow } from '../../../shared/components/Glow';
 import { Icon } from '../../../shared/components/Icon';
 import { colors, fonts } from '../../../shared/constants/theme';
@@ -44,12 +45,6 @@ const MAJOR_TICKS = buildTicksPath(
   listSteps(-80, 100, LABEL_STEP_DEG * MAGNIFICATION),
 );
 const INDEX = buildTicksPath(CENTER, RADIUS + 11, 36, [0]);
-
-function computeTurnDeg(headingDeg: number, bearingDeg: number): number {
-  'worklet';
-  const turnDeg = bearingDeg - headingDeg;
-  return turnDeg - 360 * Math.round(turnDeg / 360);
-}
 
 function computeMarkTransform(radius: number, turnDeg: number) {
   'worklet';
@@ -90,7 +85,7 @@ type Props = {
   color: string;
 };
 
-/** A magnified arc of the compass that moves under a fixed index. A distant satellite waits at the nearer end. */
+/** A magnified arc of the compass that moves under a fixed index. A satellite beyond the arc is clamped to its nearer end. */
 export const AzimuthDial = memo(function AzimuthDialContent({
   azimuthDeg,
   headingDeg,

@@ -4,11 +4,11 @@ import { Circle, Ellipse, Rect } from 'react-native-svg';
 import { useLocation } from '../../../core/location/useLocation';
 import { useSetting } from '../../../core/runtime/RuntimeContext';
 import { useFormatter } from '../../../core/runtime/useFormatter';
+import { useSky } from '../../../core/sensors/useSky';
 import { TileContent } from '../../../shared/components/TileContent';
 import { colors } from '../../../shared/constants/theme';
 import { clamp } from '../../../shared/utils/clamp';
 import { selectLiveFix } from '../../../store/locationStore';
-import { useSky } from '../hooks/useSky';
 
 const BAR_COUNT = 6;
 const BASELINE = 40;

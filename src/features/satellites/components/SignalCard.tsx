@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
+import type { Satellite, Sky } from '../../../core/sensors/summarizeSky';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { SectionHeader } from '../../../shared/components/SectionHeader';
 import { applyOpacity, colors, fonts, radii, spacing } from '../../../shared/constants/theme';
 import { clamp } from '../../../shared/utils/clamp';
 import { MISSING_VALUE } from '../../../shared/utils/formatter';
-import {
-  type ConstellationGroup,
-  groupByConstellation,
-  type Satellite,
-  type Sky,
-} from '../utils/summarizeSky';
+import { type ConstellationGroup, groupByConstellation } from '../utils/groupByConstellation';
 import { CONSTELLATION_COLORS } from './constellationColors';
 
 const FULL_SCALE_DB_HZ = 50;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
+import { hasSkyPosition, type Satellite } from '../../../core/sensors/summarizeSky';
 import { DialFrame } from '../../../shared/components/DialFrame';
 import { colors, fonts } from '../../../shared/constants/theme';
 import { clamp } from '../../../shared/utils/clamp';
 import { describeDirection } from '../../../shared/utils/describe';
 import { buildTicksPath, getDialPoint, listSteps } from '../../../shared/utils/dialGeometry';
-import { hasSkyPosition, type Satellite } from '../utils/summarizeSky';
 import { CONSTELLATION_COLORS } from './constellationColors';
 
 const SIZE = 348;

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { LocationBanner } from '../../../core/location/LocationBanner';
 import { useLocation } from '../../../core/location/useLocation';
 import { useFormatter } from '../../../core/runtime/useFormatter';
+import { hasSkyPosition, type Sky } from '../../../core/sensors/summarizeSky';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { InlineState } from '../../../shared/components/InlineState';
 import { Stat, StatRow } from '../../../shared/components/Stat';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { hasSkyPosition, type Sky } from '../utils/summarizeSky';
 import { SignalCard } from './SignalCard';
 import { SkyPlot } from './SkyPlot';
 

@@ -120,6 +120,16 @@ describe('dish pointing', () => {
     }
   });
 
+  it('opens first on an iPhone once a satellite is chosen', async () => {
+    await renderApp({
+      route: 'Satellites',
+      phone: createIphone(),
+      seed: runtime => getDishStore(runtime).update({ satelliteLonDeg: 19.2 }),
+    });
+
+    expect(screen.getByRole('radio', { name: 'Dish pointing' })).toBeChecked();
+  });
+
   it('lists only the satellites above the horizon', async () => {
     const { user } = await renderDish(null);
 

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { LocationGuard } from '../../../core/location/LocationGuard';
 import { useLocationUpdates } from '../../../core/location/useLocation';
-import { useServices } from '../../../core/runtime/RuntimeContext';
+import type { AppRuntime } from '../../../core/runtime/appRuntime';
+import { useRuntime } from '../../../core/runtime/RuntimeContext';
+import { useSky } from '../../../core/sensors/useSky';
 import { Button } from '../../../shared/components/Button';
 import { FullState } from '../../../shared/components/FullState';
 import { Screen } from '../../../shared/components/Screen';
@@ -12,18 +14,26 @@ import { colors } from '../../../shared/constants/theme';
 import { DishView } from '../components/DishView';
 import { FixChip } from '../components/FixChip';
 import { SkyView } from '../components/SkyView';
-import { useSky } from '../hooks/useSky';
+import { getDishStore } from '../store';
 
 const VIEW_NAMES = ['sky', 'dish'] as const;
 
+type ViewName = (typeof VIEW_NAMES)[number];
+
+/** A phone without satellite data shows why only until the user has chosen a TV satellite. */
+function selectInitialView(runtime: AppRuntime): ViewName {
+  const hasDish = getDishStore(runtime).getState().satelliteLonDeg !== null;
+  return hasDish && !runtime.services.gnss.isSupported ? 'dish' : 'sky';
+}
+
 function SatellitesContent() {
   const { t } = useTranslation();
-  const { gnss } = useServices();
-  const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('sky');
+  const runtime = useRuntime();
+  const [viewName, setViewName] = useState(() => selectInitialView(runtime));
   const sky = useSky(true);
   useLocationUpdates();
 
-  const skyView = gnss.isSupported ? (
+  const skyView = runtime.services.gnss.isSupported ? (
     <SkyView sky={sky} />
   ) : (
     <FullState

@@ -36,7 +36,6 @@ const TV_SATELLITES: [name: string, lonDeg: number][] = [
   ['BSAT', 110],
   ['Koreasat', 116],
   ['Optus', 156],
-  ['Optus', 160],
   ['Intelsat', 166],
 ];
 

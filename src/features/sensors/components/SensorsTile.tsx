@@ -31,17 +31,21 @@ export function SensorsTile() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const [acceleration, setAcceleration] = useState<RoundedAcceleration | null>(null);
-  useSensor('accelerometer', SENSOR_INTERVAL_MILLIS, reading => {
+  const status = useSensor('accelerometer', SENSOR_INTERVAL_MILLIS, reading => {
     const rounded = roundAcceleration(reading);
     if (!shallow(rounded, acceleration)) {
       setAcceleration(rounded);
     }
   });
+  const quantity =
+    status === 'unavailable'
+      ? { value: t('sensors.missingTile') }
+      : {
+          value: formatNumber(acceleration?.magnitude ?? null, 1),
+          unit: t('sensors.accelerometer.unit'),
+        };
   return (
-    <TileContent
-      value={formatNumber(acceleration?.magnitude ?? null, 1)}
-      unit={t('sensors.accelerometer.unit')}
-    >
+    <TileContent {...quantity}>
       {AXES.map(({ name, color }, index) => {
         const radius = 20 - index * 6;
         const angleDeg =

@@ -6,6 +6,7 @@ import { useActiveEffect } from '../../../core/runtime/useActiveEffect';
 import { type SensorStatus, useSensor } from '../../../core/sensors/useSensor';
 import {
   createSensorRecorder,
+  HISTORY_SAMPLE_COUNT,
   type RecordedSensorName,
   type Sample,
   SAMPLE_INTERVAL_MILLIS,
@@ -34,6 +35,14 @@ export function useSensorRecorder(): {
   return { recorder, statuses };
 }
 
+/** Sends only the new sample to the UI thread. Setting the whole history would copy it with every sample. */
+function appendSample(history: SharedValue<Sample[]>, sample: Sample): void {
+  history.modify(samples => {
+    'worklet';
+    return [...samples, sample].slice(-HISTORY_SAMPLE_COUNT);
+  });
+}
+
 /** One sensor's history for the UI thread, and its summary for the figures. */
 export function useRecording(
   recorder: SensorRecorder,
@@ -41,7 +50,15 @@ export function useRecording(
 ): { history: SharedValue<Sample[]>; summary: Summary | null } {
   const history = useSharedValue<Sample[]>([]);
   useEffect(
-    () => recorder.histories.subscribe(histories => history.set(histories[name] ?? [])),
+    () =>
+      recorder.histories.subscribe(histories => {
+        const sample = histories[name]?.at(-1);
+        if (sample) {
+          appendSample(history, sample);
+        } else {
+          history.set([]);
+        }
+      }),
     [history, name, recorder],
   );
   return { history, summary: useStore(recorder.summaries, summaries => summaries[name] ?? null) };

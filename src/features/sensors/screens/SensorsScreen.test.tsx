@@ -95,3 +95,12 @@ it('shows the total acceleration on the Home tile', async () => {
 
   expect(within(screen.getByTestId('tile-sensors')).getByText('7.0 m/s²')).toBeOnTheScreen();
 });
+
+it('says on the Home tile that the phone has no accelerometer', async () => {
+  const phone = new FakePhone();
+  phone.sensors.missingNames.add('accelerometer');
+
+  await renderApp({ phone });
+
+  expect(within(screen.getByTestId('tile-sensors')).getByText('No sensor')).toBeOnTheScreen();
+});

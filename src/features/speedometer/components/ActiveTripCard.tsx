@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
@@ -10,6 +10,7 @@ import { Readout } from '../../../shared/components/Readout';
 import { StatusDot } from '../../../shared/components/StatusDot';
 import { Touchable } from '../../../shared/components/Touchable';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { formatDuration } from '../../../shared/utils/formatter';
 import { computeRecordingDurationS } from '../../../store/recordingsStore';
 import { getMeterStore } from '../store';
@@ -18,8 +19,6 @@ import { PaletteCard } from './PaletteCard';
 import { SpeedChart } from './SpeedChart';
 
 const READOUT_SIZE = 22;
-/** In a shorter window the chart would push the limit off the screen. */
-const MIN_CHART_WINDOW_HEIGHT = 720;
 
 type Props = { limit: number | null; palette: Palette; onPress(): void };
 
@@ -30,7 +29,8 @@ export function ActiveTripCard({ limit, palette, onPress }: Props) {
   const nowMillis = useNow(1000);
   const recording = useStore(runtime.stores.recordings, state => state.trip);
   const profile = useStore(getMeterStore(runtime), state => state.trip?.profile);
-  const hasChart = useWindowDimensions().height >= MIN_CHART_WINDOW_HEIGHT;
+  // In a short window the chart would push the limit off the screen.
+  const hasChart = !useIsShortWindow();
   if (!recording || !profile) {
     return null;
   }

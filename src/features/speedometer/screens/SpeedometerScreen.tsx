@@ -6,10 +6,9 @@ import { useStore } from 'zustand';
 import { AccuracyChip } from '../../../core/location/AccuracyChip';
 import { LocationBanner } from '../../../core/location/LocationBanner';
 import { LocationGuard } from '../../../core/location/LocationGuard';
-import { useLocation } from '../../../core/location/useLocation';
+import { useCanLocate } from '../../../core/location/useCanLocate';
 import { useRuntime, useSetting } from '../../../core/runtime/RuntimeContext';
 import { useActiveEffect } from '../../../core/runtime/useActiveEffect';
-import { useKeepAwake } from '../../../core/runtime/useKeepAwake';
 import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { Screen } from '../../../shared/components/Screen';
@@ -52,11 +51,10 @@ export function SpeedometerScreen({ navigation }: ScreenProps<'Speedometer'>) {
   const runtime = useRuntime();
   const speedometer = getSpeedometer(runtime);
   useActiveEffect(useCallback(() => speedometer.attachScreen(), [speedometer]));
-  useKeepAwake();
 
   const [isEditingLimit, setIsEditingLimit] = useState(false);
   const { trips } = useTrips();
-  const canLocate = useLocation(state => state.permission === 'granted' && state.isLocationEnabled);
+  const canLocate = useCanLocate();
   const isRecording = useStore(getMeterStore(runtime), state => state.trip !== null);
   const isAlertActive = useStore(getSessionStore(runtime), state => state.overSpeed.isActive);
   const limitMs = useStore(runtime.stores.speedSettings, settings => settings.limitMs);

@@ -1,20 +1,10 @@
-import type { Constellation, GnssSignal } from '../../../shared/services/gnss';
+import type { GnssSignal } from '../../shared/services/gnss';
 
-const CONSTELLATION_ORDER: Constellation[] = [
-  'gps',
-  'galileo',
-  'glonass',
-  'beidou',
-  'qzss',
-  'navic',
-  'sbas',
-  'unknown',
-];
+/** A fix with an altitude needs this many satellites. */
+export const MIN_3D_SATELLITE_COUNT = 4;
 
 /** One satellite with the strongest of its signals. It is used in the fix when any of them is. */
 export type Satellite = GnssSignal & { key: string };
-
-export type ConstellationGroup = { constellation: Constellation; satellites: Satellite[] };
 
 export type Sky = {
   /** Those used in the fix come first, each part by ID, so that the order survives a change in strength. */
@@ -62,11 +52,4 @@ export function summarizeSky(signals: GnssSignal[]): Sky {
     signalCount: strengthsDbHz.length,
     strongestCn0DbHz: strengthsDbHz.length > 0 ? Math.max(...strengthsDbHz) : null,
   };
-}
-
-export function groupByConstellation(satellites: Satellite[]): ConstellationGroup[] {
-  return CONSTELLATION_ORDER.map(constellation => ({
-    constellation,
-    satellites: satellites.filter(satellite => satellite.constellation === constellation),
-  })).filter(group => group.satellites.length > 0);
 }

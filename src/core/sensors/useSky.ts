@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
-import { useCanReadGnss } from '../../../core/location/useCanReadGnss';
-import { useServices } from '../../../core/runtime/RuntimeContext';
-import { useActiveEffect } from '../../../core/runtime/useActiveEffect';
-import { type Sky, summarizeSky } from '../utils/summarizeSky';
+import { useCanReadGnss } from '../location/useCanReadGnss';
+import { useServices } from '../runtime/RuntimeContext';
+import { useActiveEffect } from '../runtime/useActiveEffect';
+import { type Sky, summarizeSky } from './summarizeSky';
 
 /** The receiver reports about once a second. */
 const STATUS_TIMEOUT_MILLIS = 10_000;
