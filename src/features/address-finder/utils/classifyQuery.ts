@@ -4,13 +4,12 @@ import {
   parseCoordinates,
 } from '../../../shared/utils/coordinates/parseCoordinates';
 import { containsShortPlusCode } from '../../../shared/utils/coordinates/parseGridReference';
-import { findLink, readLinkQuery } from '../../../shared/utils/coordinates/parseLink';
+import { findLink, readLinkQuery, removeLink } from '../../../shared/utils/coordinates/parseLink';
 
 const MAX_SEARCH_TEXT_LENGTH = 200;
-const COORDINATE_CHARACTERS = /^[-+\d.,;:/()°'" NSEW]+$/i;
+const COORDINATE_CHARACTERS = /^[-+\d.,;:/()°'" NSEWO]+$/i;
 /** A degree sign, four decimals or two decimal numbers. Postcodes and house numbers have none of them. */
 const COORDINATE_EVIDENCE = /°|\d[.,]\d{4}|\d\.\d.*\d\.\d/;
-const PLACE_PATH_PATTERN = /\/maps\/(?:place|search)\/([^/?@]+)/;
 
 export type QueryProblem = 'shortPlusCode' | 'unreadableLink' | 'invalidCoordinates' | 'tooLong';
 
@@ -19,16 +18,6 @@ export type Query =
   | { kind: 'coordinates'; position: LatLon }
   | { kind: 'text'; text: string }
   | { kind: 'invalid'; problem: QueryProblem };
-
-/** The text that a link searches for. Text beside a shortened link is usually the name and the address. */
-function extractLinkText(text: string, link: string): string {
-  const placePath = PLACE_PATH_PATTERN.exec(link)?.[1];
-  return (
-    readLinkQuery(link) ??
-    (placePath && readLinkQuery(`?q=${placePath}`)) ??
-    text.replace(link, '').trim()
-  );
-}
 
 function classifySearchText(text: string): Query {
   const normalizedText = normalizeCoordinateText(text);
@@ -54,7 +43,8 @@ export function classifyQuery(fieldText: string): Query {
     return { kind: 'coordinates', position };
   }
   const link = findLink(text);
-  const searchText = link === null ? text : extractLinkText(text, link);
+  // Text beside a shortened link is usually the name and the address.
+  const searchText = link === null ? text : (readLinkQuery(link) ?? removeLink(text));
   return searchText === ''
     ? { kind: 'invalid', problem: 'unreadableLink' }
     : classifySearchText(searchText);

@@ -4,7 +4,7 @@ import type { Query, QueryProblem } from './classifyQuery';
 export type NoticeName =
   SearchFailure | QueryProblem | 'firstUse' | 'noMatches' | 'noTownMatches' | 'streetSearchDown';
 
-/** The message that takes the position of the result list, or null when there is none. */
+/** The message that replaces the result list, or null when there is none. */
 export function selectNotice(
   query: Query,
   outcome: SearchOutcome,

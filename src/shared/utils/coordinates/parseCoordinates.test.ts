@@ -59,11 +59,55 @@ it.each([
   ['https://maps.apple.com/place?coordinate=46.5,7.25&name=Hut', 46.5, 7.25],
   ['https://www.bing.com/maps?cp=46.5~7.25&lvl=16', 46.5, 7.25],
   ['https://waze.com/ul?ll=46.5%2C7.25&navigate=yes', 46.5, 7.25],
+  ['463036N 0071518W', 46.51, -7.255],
+  ['4630.600N 00715.300W', 46.51, -7.255],
+  ['4630S 00715E', -46.5, 7.25],
+  ['46d30m36sN 7d15m18sW', 46.51, -7.255],
+  ['46°30′36″N 7°15′18″E\ufeff / \ufeff46.51000°N 7.25500°E', 46.51, 7.255],
+  ['POINT(7.25 46.5)', 46.5, 7.25],
+  ['lat=46.5&lon=7.25', 46.5, 7.25],
+  ['Lat 46.5 Long 7.25 Alt 300 m', 46.5, 7.25],
+  ["Let's meet at 46.5000, -7.2500!", 46.5, -7.25],
+  ['-46.5000, 7.2500 (Hut)', -46.5, 7.25],
+  ['46.5000, 7.2500 ±5 m', 46.5, 7.25],
+  ['@46.5000,7.2500,17z', 46.5, 7.25],
+  ['46.5, 7.25 https://maps.app.goo.gl/Ab12Cd34Ef56', 46.5, 7.25],
+  ['geo:46.5, 7.25', 46.5, 7.25],
+  ['geo:51.5,-7.0E-4', 51.5, -0.0007],
+  ['(see https://maps.google.com/?q=46.5, 7.25)!', 46.5, 7.25],
+  ['google.com/maps/@46.5,7.25,17z', 46.5, 7.25],
+  ['https://www.waze.com/live-map/directions?to=ll.46.5%2C7.25', 46.5, 7.25],
+  ['https://yandex.com/maps/?ll=7.25%2C46.5&z=16', 46.5, 7.25],
 ])('reads the spelling %s', (text, lat, lon) => {
   expect(computeDistanceM(parseCoordinates(text), { lat, lon })).toBeLessThan(2);
 });
 
 it.each([
+  'https://www.google.com/maps/dir/46.1,7.1/46.5,7.25/@46.3,7.17,11z',
+  'https://www.google.com/maps/dir//46.5,7.25/@46.3,7.17,11z',
+  "https://www.google.com/maps/place/46%C2%B030'00.0%22N+7%C2%B015'00.0%22E/@46.4,7.1,17z",
+  'https://www.openstreetmap.org/?mlon=7.25&mlat=46.5#map=12/46.4/7.1',
+  'https://www.openstreetmap.org/directions?route=46.1%2C7.1%3B46.5%2C7.25#map=12/46.3/7.17',
+  'https://www.bing.com/maps?cp=46.4~7.1&sp=point.46.5_7.25_Hut',
+  'https://osmand.net/map?pin=46.5,7.25#15/46.4/7.1',
+  'https://yandex.ru/maps/?ll=7.1,46.4&pt=7.25,46.5,pm2rdm',
+])('reads the target and not the viewport of %s', text => {
+  expect(parseCoordinates(text)).toEqual({ lat: 46.5, lon: 7.25 });
+});
+
+it.each([
+  '46.50000 - 7.25000',
+  '- 46.50000, 7.25000',
+  'Lat: 46.5 E Lon: 7.25 N',
+  'Lon, lat: 7.2500, 46.5000',
+  '"coordinates": [7.2500, 46.5000]',
+  'Hut S 46.5000, 7.2500',
+  'From 46.1000, 7.1000 to 46.5000, 7.2500',
+  'geo:0,0',
+  'geo:46,5,7,25',
+  'geo:46.5,7.25;crs=moon-2011',
+  'https://example.com/?center=7.2500,46.5000',
+  'https://www.google.com/maps/dir/46.1,7.1//@46.3,7.17,11z',
   '46,8,5',
   '12,34',
   '01 23 45 12',

@@ -1,10 +1,18 @@
 import type { LatLon } from '../../types/geo';
 import { isValidPosition } from '../geodesy';
 import { parseDegrees } from './parseDegrees';
+import { parsePairInText, parseRepeatedPosition, parseWktPoint } from './parseEmbedded';
 import { parseMgrs, parsePlusCode, parseUtm } from './parseGridReference';
-import { parseLink } from './parseLink';
+import { parseLink, removeLink } from './parseLink';
 
-const FORMAT_PARSERS = [parseLink, parsePlusCode, parseUtm, parseMgrs, parseDegrees];
+const TEXT_PARSERS = [
+  parseUtm,
+  parseMgrs,
+  parseWktPoint,
+  parseDegrees,
+  parseRepeatedPosition,
+  parsePairInText,
+];
 
 /** Replaces the typographic and full-width characters that other apps put into copied text. */
 export function normalizeCoordinateText(text: string): string {
@@ -23,11 +31,10 @@ export function normalizeCoordinateText(text: string): string {
 /** Reads a position from pasted or typed text. Returns null when the text is not a valid position. */
 export function parseCoordinates(text: string): LatLon | null {
   const normalizedText = normalizeCoordinateText(text);
-  for (const parse of FORMAT_PARSERS) {
-    const position = parse(normalizedText);
-    if (position) {
-      return isValidPosition(position) ? position : null;
-    }
-  }
-  return null;
+  const textWithoutLink = removeLink(normalizedText);
+  const position =
+    parseLink(normalizedText) ??
+    parsePlusCode(normalizedText) ??
+    TEXT_PARSERS.map(parse => parse(textWithoutLink)).find(Boolean);
+  return position && isValidPosition(position) ? position : null;
 }

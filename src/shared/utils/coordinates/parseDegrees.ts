@@ -19,8 +19,10 @@ const MAGNITUDE_PATTERNS = [
   new RegExp(String.raw`^(\d{1,3})(?: ?[°:-] ?| )(${NUMBER}) ?'?$`),
   new RegExp(String.raw`^(\d{1,3})(?: ?[°:-] ?| )(\d{1,2})(?: ?[':-] ?| )(${NUMBER}) ?"?$`),
 ];
-const ANGLE_PATTERN = /^(?:(LAT|LON) )?([NSEW])? ?([-+])? ?(\d[\d .,°'":-]*?) ?([NSEW])?$/;
-const EDGE_SEPARATORS = /^[ ,;/|]+|[ ,;/|]+$/g;
+/** A dash followed by a space could be a separator or a list marker, so it is not read as a sign. */
+const ANGLE_PATTERN = /^(?:(LAT|LON) )?([NSEW])? ?([-+])?(\d[\d .,°'":-]*?) ?([NSEW])?$/;
+const EDGE_SEPARATORS = /^[ ,;/|&]+|[ ,;/|&]+$/g;
+const COMPACT_PAIR = /^(\d\d)([\d.]{2,}),? ?([NS])[ ,/]*(\d{3})([\d.]{2,}),? ?([EW])$/;
 const MAX_TEXT_LENGTH = 100;
 
 function parseMagnitude(text: string): number[] | null {
@@ -36,7 +38,9 @@ function parseAngle(text: string): Angle | null {
   const hemisphere = prefix ?? suffix;
   const hasConflictingSign = sign === '-' && (hemisphere === 'N' || hemisphere === 'E');
   const hasBareHyphen = magnitude.includes('-') && !hemisphere;
-  if (!components || (prefix && suffix) || hasConflictingSign || hasBareHyphen) {
+  const hasConflictingAxis = label && hemisphere && getAxis(label) !== getAxis(hemisphere);
+  const hasConflict = (prefix && suffix) || hasConflictingSign || hasConflictingAxis;
+  if (!components || hasConflict || hasBareHyphen) {
     return null;
   }
   const [degrees = 0, minutes = 0, seconds = 0] = components;
@@ -85,6 +89,17 @@ function parseSplit(text: string, index: number): LatLon | null {
     : null;
 }
 
+/** Charts and flight plans write DDMM[SS]N DDDMM[SS]E without separators. */
+function expandCompactPair(text: string): string {
+  const [, latDegrees, latRest = '', northSouth, lonDegrees, lonRest = '', eastWest] =
+    COMPACT_PAIR.exec(text) ?? [];
+  const isCompact = [latRest, lonRest].every(rest => /^(?:\d\d){1,2}(?:\.\d+)?$/.test(rest));
+  const splitMinutes = (rest: string): string => rest.replace(/^\d\d(?=\d)/, '$& ');
+  return isCompact
+    ? `${latDegrees} ${splitMinutes(latRest)}${northSouth} ${lonDegrees} ${splitMinutes(lonRest)}${eastWest}`
+    : text;
+}
+
 function normalizeWords(text: string): string {
   return text
     .toUpperCase()
@@ -95,6 +110,8 @@ function normalizeWords(text: string): string {
     .replace(/"?(?:LON(?:GITUDE|G)?|LNG)"? ?[:=.]? ?/, 'LON ')
     .replace(/NORTH|SOUTH|EAST|WEST/g, word => word.charAt(0))
     .replace(/ ?DEG(?:REES)?/g, '°')
+    .replace(/(\d)D ?(\d+)M ?([\d.]+)S(?= ?[NSEW])/g, '$1 $2 $3')
+    .replace(/,? (?:ALT(?:ITUDE)?|ELEV(?:ATION)?):? -?[\d.]+ ?(?:M|FT)?$/, '')
     .replace(/\.$/, '')
     .trim();
 }
@@ -107,7 +124,7 @@ export function parseDegrees(text: string): LatLon | null {
   if (text.length > MAX_TEXT_LENGTH) {
     return null;
   }
-  const normalizedText = normalizeWords(text);
+  const normalizedText = expandCompactPair(normalizeWords(text));
   const [position, ...alternatives] = Array.from(normalizedText, (_, index) =>
     parseSplit(normalizedText, index),
   ).filter((candidate): candidate is LatLon => candidate !== null && isValidPosition(candidate));
