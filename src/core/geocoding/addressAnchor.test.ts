@@ -34,10 +34,14 @@ it('keeps an anchor that is less than 15 s old', () => {
   expect(updateAnchor(ANCHOR, createFixAt(500, 14_000), 14_000)).toBe(ANCHOR);
 });
 
-it('keeps the anchor at driving speed', () => {
-  expect(updateAnchor(ANCHOR, createFixAt(900, 60_000, 15), 60_000)).toBe(ANCHOR);
+it('keeps the anchor within 500 m at driving speed', () => {
+  expect(updateAnchor(ANCHOR, createFixAt(499, 60_000, 15), 60_000)).toBe(ANCHOR);
+});
+
+it('moves the anchor beyond 500 m at driving speed', () => {
+  expect(updateAnchor(ANCHOR, createFixAt(501, 60_000, 15), 60_000)).not.toBe(ANCHOR);
 });
 
 it('moves the anchor when no fix follows one at driving speed', () => {
-  expect(updateAnchor(ANCHOR, createFixAt(900, 60_000, 15), 75_000)).not.toBe(ANCHOR);
+  expect(updateAnchor(ANCHOR, createFixAt(300, 60_000, 15), 75_000)).not.toBe(ANCHOR);
 });

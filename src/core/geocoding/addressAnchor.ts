@@ -3,6 +3,10 @@ import { computeDistanceM } from '../../shared/utils/geodesy';
 
 /** An address describes the positions within this distance of where it was looked up. */
 const ADDRESS_RADIUS_M = 40;
+/** While travelling, an address is shown as nearby within this distance. */
+const VICINITY_RADIUS_M = 500;
+/** A less accurate fix does not identify a building. */
+export const MAX_STREET_ACCURACY_M = 100;
 const MIN_LOOKUP_INTERVAL_MILLIS = 15_000;
 /** From this speed on, an address would be out of date within seconds. */
 const TRAVEL_SPEED_MS = 5;
@@ -16,6 +20,10 @@ export function isNearAnchor(anchor: AddressAnchor | null, position: LatLon): bo
   return anchor !== null && computeDistanceM(anchor, position) <= ADDRESS_RADIUS_M;
 }
 
+export function isInVicinity(anchor: AddressAnchor | null, position: LatLon): boolean {
+  return anchor !== null && computeDistanceM(anchor, position) <= VICINITY_RADIUS_M;
+}
+
 export function isTravelling(fix: Fix): boolean {
   return (fix.speedMs ?? 0) >= TRAVEL_SPEED_MS;
 }
@@ -26,10 +34,12 @@ export function updateAnchor(
   fix: Fix,
   nowMillis: number,
 ): AddressAnchor {
+  const isStillTravelling =
+    isTravelling(fix) && nowMillis - fix.timestampMillis < MAX_SPEED_AGE_MILLIS;
   const isKept =
     anchor !== null &&
     (isNearAnchor(anchor, fix) ||
       Math.abs(nowMillis - anchor.createdMillis) < MIN_LOOKUP_INTERVAL_MILLIS ||
-      (isTravelling(fix) && nowMillis - fix.timestampMillis < MAX_SPEED_AGE_MILLIS));
+      (isStillTravelling && isInVicinity(anchor, fix)));
   return isKept ? anchor : { lat: fix.lat, lon: fix.lon, createdMillis: nowMillis };
 }

@@ -8,7 +8,14 @@ import { useLocation } from '../location/useLocation';
 import { definePerRuntime } from '../runtime/appRuntime';
 import { useIsOnline, useRuntime } from '../runtime/RuntimeContext';
 import { useActiveEffect } from '../runtime/useActiveEffect';
-import { type AddressAnchor, isNearAnchor, isTravelling, updateAnchor } from './addressAnchor';
+import {
+  type AddressAnchor,
+  isInVicinity,
+  isNearAnchor,
+  isTravelling,
+  MAX_STREET_ACCURACY_M,
+  updateAnchor,
+} from './addressAnchor';
 import {
   type AddressDescription,
   type AddressLookup,
@@ -17,8 +24,6 @@ import {
 
 const ANCHOR_CHECK_MILLIS = 5000;
 const RETRY_INTERVAL_MILLIS = 30_000;
-/** A less accurate fix does not identify a building. */
-const MAX_STREET_ACCURACY_M = 100;
 
 export type CurrentAddress = AddressLookup | { status: 'moving'; address: null };
 
@@ -97,7 +102,10 @@ export function useCurrentAddress(): CurrentAddress {
     if (isStale) {
       return 'unknown';
     }
-    return isTravelling(fix) ? 'moving' : 'loading';
+    if (isTravelling(fix)) {
+      return isInVicinity(anchor, fix) ? 'approximate' : 'moving';
+    }
+    return 'loading';
   });
   useLookupRetry(lookup.status === 'failed');
   useCountryCodeUpdate(lookup.address?.countryCode ?? null);

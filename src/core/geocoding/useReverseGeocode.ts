@@ -28,7 +28,7 @@ export function getGeocodeStaleMillis(response: GeocodeResponse | undefined): nu
   return response?.isDegraded ? 0 : CACHE_MILLIS;
 }
 
-function describeAddress(response: ReverseGeocodeResponse): AddressDescription | null {
+export function describeAddress(response: ReverseGeocodeResponse): AddressDescription | null {
   const { results, precision, countryCode, attribution } = response;
   const [result] = results;
   if (!result) {

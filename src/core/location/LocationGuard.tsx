@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../shared/components/Button';
 import { FullState } from '../../shared/components/FullState';
+import { OpenSettingsScreen } from '../../shared/components/OpenSettingsScreen';
 import { Screen } from '../../shared/components/Screen';
-import { StepList } from '../../shared/components/StepList';
-import { colors } from '../../shared/constants/theme';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useLocation } from './useLocation';
 
@@ -26,54 +25,35 @@ export function LocationGuard({ title, explanation, children }: Props) {
   const openAppSettings = (): Promise<void> => services.permissions.openAppSettings();
 
   if (!isLocationEnabled) {
-    const openSettings = (): Promise<void> => services.permissions.openLocationSettings();
     return (
-      <Screen
-        title={title}
-        footer={
-          <Button icon="cog-outline" label={t('common.openSettings')} onPress={openSettings} />
-        }
-      >
-        <FullState
-          icon="crosshairs-off"
-          color={colors.warning}
-          title={t('common.location.disabledTitle')}
-          message={t('common.location.disabledMessage')}
-        >
-          <StepList
-            steps={[
-              t('common.location.stepLocationSettings'),
-              t('common.location.stepSwitchOn'),
-              t('common.location.stepReturn'),
-            ]}
-          />
-        </FullState>
-      </Screen>
+      <OpenSettingsScreen
+        screenTitle={title}
+        icon="crosshairs-off"
+        title={t('common.location.disabledTitle')}
+        message={t('common.location.disabledMessage')}
+        steps={[
+          t('common.location.stepLocationSettings'),
+          t('common.location.stepSwitchOn'),
+          t('common.location.stepReturn'),
+        ]}
+        onOpenSettings={() => services.permissions.openLocationSettings()}
+      />
     );
   }
   if (permission === 'blocked') {
     return (
-      <Screen
-        title={title}
-        footer={
-          <Button icon="cog-outline" label={t('common.openSettings')} onPress={openAppSettings} />
-        }
-      >
-        <FullState
-          icon="map-marker-off"
-          color={colors.warning}
-          title={t('common.location.deniedTitle')}
-          message={explanation}
-        >
-          <StepList
-            steps={[
-              t('common.location.stepSettings'),
-              t('common.location.stepAllow'),
-              t('common.location.stepPrecise'),
-            ]}
-          />
-        </FullState>
-      </Screen>
+      <OpenSettingsScreen
+        screenTitle={title}
+        icon="map-marker-off"
+        title={t('common.location.deniedTitle')}
+        message={explanation}
+        steps={[
+          t('common.location.stepSettings'),
+          t('common.location.stepAllow'),
+          t('common.location.stepPrecise'),
+        ]}
+        onOpenSettings={openAppSettings}
+      />
     );
   }
   if (permission === 'requestable') {

@@ -1,3 +1,4 @@
+import { lookUpStreetAddress } from '../../core/geocoding/lookUpStreetAddress';
 import type { AppRuntime } from '../../core/runtime/appRuntime';
 import { getFormatter } from '../../core/runtime/useFormatter';
 import { runShare } from '../../core/runtime/userActions';
@@ -9,21 +10,25 @@ import { buildShareText } from '../../shared/utils/shareText';
 /** Covers the camera animation and the first tiles. */
 const MAP_SETTLE_MILLIS = 800;
 
+/** A null `streetAddress`, as on a moving train, is looked up for `fix` when it is shared. */
 export type SharedLocation = { fix: Fix; streetAddress: string | null; isStale: boolean };
 
 /** A stale position carries its time, so that the recipient does not take it for the current one. */
-export function buildLocationText(
+async function buildLocationText(
   runtime: AppRuntime,
   { fix, streetAddress, isStale }: SharedLocation,
-): string {
+): Promise<string> {
   const { coordinateFormat, formatDate, formatTime } = getFormatter(runtime);
   const time = `${formatDate(fix.timestampMillis)} ${formatTime(fix.timestampMillis)}`;
   const name = isStale ? i18n.t('myLocation.lastKnownAt', { time }) : null;
-  return buildShareText({ ...fix, name, address: streetAddress }, coordinateFormat);
+  const address = streetAddress ?? (await lookUpStreetAddress(runtime, fix));
+  return buildShareText({ ...fix, name, address }, coordinateFormat);
 }
 
 export function shareLocationText(runtime: AppRuntime, location: SharedLocation): Promise<void> {
-  return runShare(runtime, sharing => sharing.shareText(buildLocationText(runtime, location)));
+  return runShare(runtime, async sharing =>
+    sharing.shareText(await buildLocationText(runtime, location)),
+  );
 }
 
 export function shareLocationImage(
@@ -32,9 +37,12 @@ export function shareLocationImage(
   createImage: () => Promise<string>,
 ): Promise<void> {
   return runShare(runtime, async sharing => {
-    const path = await createImage();
+    const [path, message] = await Promise.all([
+      createImage(),
+      buildLocationText(runtime, location),
+    ]);
     const mimeType = path.endsWith('.png') ? 'image/png' : 'image/jpeg';
-    await sharing.shareFile({ path, mimeType, message: buildLocationText(runtime, location) });
+    await sharing.shareFile({ path, mimeType, message });
   });
 }
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../constants/theme';
+import { useIsMountedRef } from '../hooks/useIsMountedRef';
 import type { IconName } from '../types/icon';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -19,6 +20,16 @@ type Props = { title: string; actions: SheetAction[]; onClose(): void };
 
 /** A menu. Choosing an action calls `onClose`, then the action. */
 export function ActionSheet({ title, actions, onClose }: Props) {
+  const isMounted = useIsMountedRef();
+
+  function chooseAction(onPress: () => void): void {
+    // The rows stay on screen during the closing animation, where a double tap would repeat the action.
+    if (isMounted.current) {
+      onClose();
+      onPress();
+    }
+  }
+
   return (
     <ModalSheet title={title} onClose={onClose}>
       <View style={styles.rows}>
@@ -33,10 +44,7 @@ export function ActionSheet({ title, actions, onClose }: Props) {
             trailing={isSelected && <Icon name="check" color={colors.accent} />}
             isSelected={isSelected}
             hasDivider={index > 0}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
+            onPress={() => chooseAction(onPress)}
           />
         ))}
       </View>

@@ -5,13 +5,14 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { i18n } from '../../i18n';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useIsMountedRef } from '../hooks/useIsMountedRef';
 import { AppText } from './AppText';
 import { SHARED_SHEET_PROPS, sheetStyles } from './sheetStyles';
 
@@ -35,7 +36,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
  */
 export function ModalSheet({ title, onClose, children }: Props) {
   const sheet = useRef<BottomSheetModal>(null);
-  const isMounted = useRef(true);
+  const isMounted = useIsMountedRef();
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const navigation = useAppNavigation();
@@ -43,11 +44,9 @@ export function ModalSheet({ title, onClose, children }: Props) {
   // The sheet would otherwise cover a screen that opens by itself, such as a ringing alarm.
   useEffect(() => navigation.addListener('blur', () => sheet.current?.dismiss()), [navigation]);
   useEffect(() => {
-    isMounted.current = true;
+    // A sheet rises only for its own input, so the keyboard of the screen beneath would cover it.
+    Keyboard.dismiss();
     sheet.current?.present();
-    return () => {
-      isMounted.current = false;
-    };
   }, []);
 
   return (

@@ -37,16 +37,22 @@ export function LocationPanel({ map }: { map: RefObject<MapHandle | null> }) {
   const { address } = lookup;
   const { title, subtitle } = usePositionHeading(lookup);
   const [isChoosingShare, setIsChoosingShare] = useState(false);
-  const [isSharingMap, setIsSharingMap] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
+
+  async function shareText(location: SharedLocation): Promise<void> {
+    setIsSharing(true);
+    await shareLocationText(runtime, location);
+    setIsSharing(false);
+  }
 
   async function shareMap(location: SharedLocation): Promise<void> {
     const mapHandle = map.current;
     if (mapHandle) {
-      setIsSharingMap(true);
+      setIsSharing(true);
       await shareLocationImage(runtime, location, () =>
         takeCenteredSnapshot(mapHandle, location.fix),
       );
-      setIsSharingMap(false);
+      setIsSharing(false);
     }
   }
 
@@ -56,7 +62,7 @@ export function LocationPanel({ map }: { map: RefObject<MapHandle | null> }) {
         icon: 'text',
         label: t('myLocation.share.text'),
         detail: t('myLocation.share.textDetail'),
-        onPress: () => shareLocationText(runtime, location),
+        onPress: () => shareText(location),
       },
       {
         icon: 'map-outline',
@@ -109,7 +115,7 @@ export function LocationPanel({ map }: { map: RefObject<MapHandle | null> }) {
           icon="share-variant"
           label={t('common.share')}
           isDisabled={fix === null}
-          isBusy={isSharingMap}
+          isBusy={isSharing}
           onPress={() => setIsChoosingShare(true)}
         />
         <Button

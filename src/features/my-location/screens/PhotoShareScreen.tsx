@@ -5,8 +5,8 @@ import { LocationGuard } from '../../../core/location/LocationGuard';
 import { useServices } from '../../../core/runtime/RuntimeContext';
 import { Button } from '../../../shared/components/Button';
 import { FullState } from '../../../shared/components/FullState';
+import { OpenSettingsScreen } from '../../../shared/components/OpenSettingsScreen';
 import { Screen } from '../../../shared/components/Screen';
-import { StepList } from '../../../shared/components/StepList';
 import { colors } from '../../../shared/constants/theme';
 import { PhotoComposer } from '../components/PhotoComposer';
 import { useCameraPermission } from '../hooks/useCameraPermission';
@@ -38,29 +38,19 @@ export function PhotoShareScreen() {
     );
   }
   if (status === 'blocked') {
-    const openSettings = (): Promise<void> => permissions.openAppSettings();
     return (
-      <Screen
-        title={title}
-        footer={
-          <Button icon="cog-outline" label={t('common.openSettings')} onPress={openSettings} />
-        }
-      >
-        <FullState
-          icon="camera-off"
-          color={colors.warning}
-          title={t('myLocation.photo.deniedTitle')}
-          message={t('myLocation.photo.deniedMessage')}
-        >
-          <StepList
-            steps={[
-              t('myLocation.photo.stepSettings'),
-              t('myLocation.photo.stepAllow'),
-              t('common.location.stepReturn'),
-            ]}
-          />
-        </FullState>
-      </Screen>
+      <OpenSettingsScreen
+        screenTitle={title}
+        icon="camera-off"
+        title={t('myLocation.photo.deniedTitle')}
+        message={t('myLocation.photo.deniedMessage')}
+        steps={[
+          t('myLocation.photo.stepSettings'),
+          t('myLocation.photo.stepAllow'),
+          t('common.location.stepReturn'),
+        ]}
+        onOpenSettings={() => permissions.openAppSettings()}
+      />
     );
   }
   if (isUnavailable) {
