@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { DEFAULT_POSITION } from '../../../dev/fakes/fakeLocation';
 import { FakePhone } from '../../../dev/fakes/FakePhone';
@@ -131,6 +132,15 @@ describe('list', () => {
     expect(listRowNames()).toEqual(['Stop B']);
   });
 
+  it('dismisses the filter’s keyboard when a place opens', async () => {
+    const { pressButtons } = await openPlaces([CAMP]);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButtons(/^Camp/);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
   it('stays reachable with location denied', async () => {
     const phone = new FakePhone();
     phone.permissions.setAll('blocked');
@@ -219,6 +229,31 @@ describe('form', () => {
 
     expect(phone.dialogs.shown).toEqual([]);
     expect(screen.queryByText('Save as Place')).toBeNull();
+  });
+
+  it('keeps the street when a place that is named after it is renamed', async () => {
+    const address = 'Mikonkatu 8, 00100 Helsinki';
+    const { pressButtons, getPlaces } = await openPlaces([
+      createPlace('Mikonkatu 8', 0, { address }),
+    ]);
+    await pressButtons(/^Mikonkatu 8/, 'Edit');
+    await fillField('Name', 'Office');
+
+    await pressButtons('Save');
+
+    expect(getPlaces()).toMatchObject([{ name: 'Office', address }]);
+  });
+
+  it('creates one place for a double tap on Save', async () => {
+    const { getPlaces } = await openForm();
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    await runEvent(() => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    expect(getPlaces()).toHaveLength(1);
   });
 
   it('keeps the altitude when the picker is confirmed without moving the pin', async () => {

@@ -6,7 +6,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Readout } from '../../../shared/components/Readout';
 import { colors, radii } from '../../../shared/constants/theme';
-import type { Place } from '../../../store/placesStore';
+import { getPlaceAddress, type Place } from '../../../store/placesStore';
 import { useOffsetToPlace } from '../hooks/useOffsetToPlace';
 
 type Props = { place: Place; isFirst: boolean; isLast: boolean; onPress(place: Place): void };
@@ -36,7 +36,7 @@ export const PlaceRow = memo(function PlaceRowView({ place, isFirst, isLast, onP
       <ListRow
         icon="star"
         title={place.name}
-        subtitle={place.address ?? formatPosition(place)}
+        subtitle={getPlaceAddress(place) ?? formatPosition(place)}
         trailing={<DistanceLabel place={place} />}
         hasDivider={!isFirst}
         onPress={() => onPress(place)}

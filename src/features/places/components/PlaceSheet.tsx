@@ -15,7 +15,7 @@ import { Stat, StatRow } from '../../../shared/components/Stat';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { MISSING_VALUE } from '../../../shared/utils/formatter';
-import { convertPlaceToPosition, type Place } from '../../../store/placesStore';
+import { convertPlaceToPosition, getPlaceAddress, type Place } from '../../../store/placesStore';
 import { useOffsetToPlace } from '../hooks/useOffsetToPlace';
 import { deletePlaceWithUndo } from '../placeActions';
 
@@ -50,6 +50,7 @@ export function PlaceSheet({ place, onClose }: { place: Place; onClose(): void }
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   const { formatPosition, formatDate } = useFormatter();
+  const address = getPlaceAddress(place);
   const savedOn = t('places.detail.savedOn', { date: formatDate(Date.parse(place.createdAt)) });
 
   function navigateWithCompass(): void {
@@ -71,7 +72,7 @@ export function PlaceSheet({ place, onClose }: { place: Place; onClose(): void }
   return (
     <ModalSheet title={place.name} onClose={onClose}>
       <View style={styles.subtitle}>
-        {place.address !== null && <AppText color={colors.textSecondary}>{place.address}</AppText>}
+        {address !== null && <AppText color={colors.textSecondary}>{address}</AppText>}
         <AppText variant="detail" color={colors.textMuted}>
           {savedOn}
         </AppText>

@@ -27,7 +27,9 @@ export function useDiscardConfirmation(hasChanges: boolean): () => void {
   });
 
   return () => {
-    isSaved.current = true;
-    navigation.goBack();
+    if (!isSaved.current) {
+      isSaved.current = true;
+      navigation.goBack();
+    }
   };
 }

@@ -15,10 +15,10 @@ import { Screen } from '../../../shared/components/Screen';
 import { FormTextField } from '../../../shared/components/TextField';
 import { colors } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { convertPlaceToPosition } from '../../../store/placesStore';
+import { createId } from '../../../shared/utils/createId';
 import { PositionPreview } from '../components/PositionPreview';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
-import { buildPlace, placeFormSchema } from '../utils/placeForm';
+import { placeFormSchema } from '../utils/placeForm';
 
 export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>) {
   const { t } = useTranslation();
@@ -28,12 +28,17 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
   const [place] = useState(() =>
     runtime.stores.places.getState().items.find(item => item.id === placeId),
   );
+  // One ID per form, so that a double tap on Save cannot create two places.
+  const [{ id, createdAt }] = useState(
+    () => place ?? { id: createId(), createdAt: new Date().toISOString() },
+  );
   // Confirming the picker's pin where it was must not discard the saved altitude and address.
   const isMoved =
     place !== undefined &&
     pickedPosition !== undefined &&
     (pickedPosition.lat !== place.lat || pickedPosition.lon !== place.lon);
-  const position = place && !isMoved ? convertPlaceToPosition(place) : (pickedPosition ?? null);
+  const position =
+    place && !isMoved ? { ...place, altitudeM: place.alt } : (pickedPosition ?? null);
   const lookup = useReverseGeocode(position?.address === null ? position : null);
   const address = position?.address ?? lookup.address?.streetAddress ?? null;
 
@@ -44,10 +49,11 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
   const closeSavedForm = useDiscardConfirmation(formState.isDirty || isMoved);
 
   const savePlace = handleSubmit(async values => {
-    if (
-      position &&
-      (await runtime.stores.places.put(buildPlace(values, { ...position, address }, place)))
-    ) {
+    if (position === null) {
+      return;
+    }
+    const { lat, lon, altitudeM: alt } = position;
+    if (await runtime.stores.places.put({ id, createdAt, ...values, lat, lon, alt, address })) {
       showConfirmation(runtime, t('places.form.saved', { name: values.name }));
       closeSavedForm();
     }
