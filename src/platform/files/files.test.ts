@@ -4,6 +4,7 @@ import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { Linking } from 'react-native';
 import RNFS from 'react-native-fs';
 
+import NativeTrigpoint from '../specs/NativeTrigpoint';
 import { createFiles } from './files';
 
 jest.mock('@react-native-documents/picker', () => ({
@@ -13,6 +14,8 @@ jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => 'code' in error,
 }));
+
+jest.mock('../specs/NativeTrigpoint', () => ({ takeOpenedFileUris: jest.fn(async () => []) }));
 
 jest.mock('react-native-fs', () => {
   const fs = require('node:fs');
@@ -89,7 +92,7 @@ describe('importing', () => {
 describe('opened files', () => {
   it('reports the file that launched the app once', async () => {
     const uri = 'content://storage/document/primary%3ADownload%2FPyh%C3%A4.gpx';
-    Linking.getInitialURL.mockResolvedValue(uri);
+    NativeTrigpoint.takeOpenedFileUris.mockResolvedValueOnce([uri]);
     const listener = jest.fn();
     files.subscribeToOpenedFiles(listener);
 
@@ -99,15 +102,29 @@ describe('opened files', () => {
     expect(listener.mock.calls).toEqual([[{ uri, name: 'Pyhä.gpx', sizeBytes: null }]]);
   });
 
+  it('reports a file again when it is opened again', async () => {
+    const listener = jest.fn();
+    files.subscribeToOpenedFiles(listener);
+
+    NativeTrigpoint.takeOpenedFileUris.mockResolvedValueOnce([FILE.uri]);
+    await enterForeground();
+    NativeTrigpoint.takeOpenedFileUris.mockResolvedValueOnce([FILE.uri]);
+    await enterForeground();
+
+    expect(listener).toHaveBeenCalledTimes(2);
+  });
+
   it.each([
     ['file:///Inbox/My%20walk.gpx', ['My walk.gpx']],
     ['content://mail/100%.gpx?id=1', ['100%.gpx']],
     ['https://example.org/walk.gpx', []],
-  ])('reports %s, opened while the app runs, as %j', (url, expectedNames) => {
+  ])('reports %s, opened while the app runs, as %j', async (url, expectedNames) => {
+    NativeTrigpoint.takeOpenedFileUris.mockResolvedValueOnce([url]);
     const listener = jest.fn();
     files.subscribeToOpenedFiles(listener);
 
     Linking.addEventListener.mock.lastCall[1]({ url });
+    await new Promise(setImmediate);
 
     expect(listener.mock.calls.map(([{ name }]) => name)).toEqual(expectedNames);
   });

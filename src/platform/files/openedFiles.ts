@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import type { AppLifecycle } from '../../shared/services/device';
 import type { Files } from '../../shared/services/files';
 import { logFailure } from '../logFailure';
+import NativeTrigpoint from '../specs/NativeTrigpoint';
 
 /** A content URI often ends in an encoded document ID, such as `primary%3ADownload%2Fwalk.gpx`. */
 function readFileName(uri: string): string {
@@ -18,34 +19,26 @@ function readFileName(uri: string): string {
 export function createOpenedFilesSubscriber(
   appLifecycle: AppLifecycle,
 ): Files['subscribeToOpenedFiles'] {
-  const reportedUris = new Set<string>();
-
   return listener => {
-    let isSubscribed = true;
-
-    function reportUri(uri: string): void {
-      if (isSubscribed && /^(content|file):/.test(uri)) {
-        reportedUris.add(uri);
-        listener({ uri, name: readFileName(uri), sizeBytes: null });
-      }
+    async function reportQueuedFiles(): Promise<void> {
+      const uris = await NativeTrigpoint.takeOpenedFileUris();
+      uris
+        .filter(uri => /^(content|file):/.test(uri))
+        .forEach(uri => listener({ uri, name: readFileName(uri), sizeBytes: null }));
     }
 
-    async function reportLaunchUri(): Promise<void> {
-      const uri = await Linking.getInitialURL();
-      if (uri && !reportedUris.has(uri)) {
-        reportUri(uri);
-      }
+    function checkQueue(): void {
+      reportQueuedFiles().catch(logFailure('Reading the opened files'));
     }
 
-    const subscription = Linking.addEventListener('url', ({ url }) => reportUri(url));
-    // Android can launch a new activity in a running process, which emits no `url` event.
+    const subscription = Linking.addEventListener('url', checkQueue);
+    // A file that launches the app, or a new Android activity in a running process, emits no `url` event.
     const unsubscribeFromLifecycle = appLifecycle.subscribe(isForeground => {
       if (isForeground) {
-        reportLaunchUri().catch(logFailure('Reading the launch URL'));
+        checkQueue();
       }
     });
     return () => {
-      isSubscribed = false;
       subscription.remove();
       unsubscribeFromLifecycle();
     };

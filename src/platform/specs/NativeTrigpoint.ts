@@ -24,7 +24,7 @@ export type NativeLight = { lux: number };
 
 export type NativeAlarmStatus = { canUseFullScreenIntent: boolean; isAlarmVolumeOff: boolean };
 
-/** Everything except the heading is Android-only: on iOS those methods do nothing. */
+/** Everything except the heading and opened files is Android-only: on iOS those methods do nothing. */
 export interface Spec extends TurboModule {
   /** `name` is a `SensorName`. On iOS only `heading` and `light` are answered reliably. */
   hasSensor(name: string): boolean;
@@ -35,6 +35,8 @@ export interface Spec extends TurboModule {
   stopLight(): void;
   startGnss(): void;
   stopGnss(): void;
+  /** Removes and returns the queued "Open with" URIs, oldest first. */
+  takeOpenedFileUris(): Promise<Array<string>>;
   /** Creates a notification channel that plays `soundName` from `res/raw` on the alarm audio stream. */
   createAlarmChannel(channelId: string, channelName: string, soundName: string): Promise<void>;
   getAlarmStatus(): Promise<NativeAlarmStatus>;
