@@ -7,7 +7,7 @@ import { createBackgroundFetch } from './device/backgroundFetch';
 import { createConnectivity } from './device/connectivity';
 import { battery, createDeviceInfo } from './device/deviceInfo';
 import { createKeepAwake } from './device/keepAwake';
-import { watch } from './device/watch';
+import { createWatch } from './device/watch';
 import { dialogs } from './feedback/dialogs';
 import { createSound } from './feedback/sound';
 import { createVibration } from './feedback/vibration';
@@ -50,6 +50,6 @@ export function createPhoneServices(): PhoneServices {
     storage: createStorage(),
     vibration: createVibration(),
     viewCapture,
-    watch,
+    watch: createWatch(),
   };
 }
