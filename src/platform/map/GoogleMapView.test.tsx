@@ -14,6 +14,9 @@ const mockNativeMap = {
   coordinateForPoint: jest.fn(),
 };
 
+jest.mock('@react-native-community/netinfo', () => ({
+  fetch: async () => ({ isConnected: true }),
+}));
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   exists: jest.fn(),

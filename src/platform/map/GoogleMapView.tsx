@@ -15,6 +15,7 @@ import { useMapHandle } from '../../shared/map/useMapHandle';
 import type { MapCamera, MapLayer, MapViewProps } from '../../shared/services/map';
 import { convertToPath } from '../files/filePaths';
 import { logFailure } from '../logFailure';
+import { confirmTilesLoaded } from './confirmTilesLoaded';
 import { toGoogleCamera, toLatLon } from './coordinates';
 import { DARK_MAP_STYLE } from './darkMapStyle';
 import { GoogleMarkers } from './GoogleMarkers';
@@ -83,6 +84,12 @@ export function GoogleMapView({
     nativeMap.current?.setCamera(toGoogleCamera(targetCamera.current));
   }
 
+  async function reportLoad(): Promise<void> {
+    if (await confirmTilesLoaded()) {
+      onLoad?.();
+    }
+  }
+
   function handleMoveStart({ isGesture }: Details): void {
     if (isGesture) {
       releaseFit();
@@ -141,7 +148,7 @@ export function GoogleMapView({
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={handleReady}
-        onMapLoaded={() => onLoad?.()}
+        onMapLoaded={() => reportLoad().catch(logFailure('confirmTilesLoaded'))}
         onPress={({ nativeEvent }) =>
           nativeEvent.action !== 'marker-press' && onPress?.(toLatLon(nativeEvent.coordinate))
         }
