@@ -29,14 +29,22 @@ function buildTapeTicks(height: number, pitch: number, length: number): string {
     .join('');
 }
 
-type LabelProps = { text: string; index: number; position: SharedValue<number> };
+type LabelProps = {
+  text: string;
+  index: number;
+  position: SharedValue<number>;
+  edgeOffsetY: number;
+};
 
-/** `index` and `position` count label steps from sea level. The label fades where the pointer covers it. */
-function TapeLabel({ text, index, position }: LabelProps) {
+/** `index` and `position` count label steps from sea level. The label fades under the pointer and at the card's edge. */
+function TapeLabel({ text, index, position, edgeOffsetY }: LabelProps) {
   const slideStyle = useAnimatedStyle(() => {
     const offsetY = (position.get() - index) * LABEL_PITCH;
+    const distance = Math.abs(offsetY);
+    const pointerOpacity = interpolate(distance, [14, 22], [0, 1], 'clamp');
+    const edgeOpacity = interpolate(edgeOffsetY - distance, [6, 16], [0, 1], 'clamp');
     return {
-      opacity: interpolate(Math.abs(offsetY), [14, 22], [0, 1], 'clamp'),
+      opacity: pointerOpacity * edgeOpacity,
       transform: [{ translateY: offsetY }],
     };
   });
@@ -97,6 +105,7 @@ export function AltitudeTape({
           text={formatNumber(index * labelStep)}
           index={index}
           position={position}
+          edgeOffsetY={centerY}
         />
       ))}
       <Svg width={TAPE_WIDTH} height={height} style={styles.layer}>
