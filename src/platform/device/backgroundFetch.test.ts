@@ -39,9 +39,11 @@ it('schedules nothing while background refresh is denied', async () => {
 });
 
 it('finishes a headless event only after the task', async () => {
-  const completion = runHeadlessTask(() => new Promise(setImmediate));
+  const completion = runHeadlessTask(() => new Promise(resolve => setTimeout(resolve, 1000)));
 
+  await jest.advanceTimersByTimeAsync(999);
   expect(NativeBackgroundFetch.finish).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
   await completion;
   expect(NativeBackgroundFetch.finish).toHaveBeenCalledWith('fetch');
 });

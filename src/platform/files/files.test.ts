@@ -48,7 +48,7 @@ function writeFile(directory, name, contents = '') {
 
 async function enterForeground() {
   subscribeToLifecycle.mock.lastCall[0](true);
-  await new Promise(setImmediate);
+  await jest.advanceTimersByTimeAsync(0);
 }
 
 afterEach(() => rmSync(RNFS.root, { recursive: true, force: true }));
@@ -124,7 +124,7 @@ describe('opened files', () => {
     files.subscribeToOpenedFiles(listener);
 
     Linking.addEventListener.mock.lastCall[1]({ url });
-    await new Promise(setImmediate);
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(listener.mock.calls.map(([{ name }]) => name)).toEqual(expectedNames);
   });

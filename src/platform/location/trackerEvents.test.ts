@@ -102,7 +102,7 @@ it.each([
   const { listener, runHeadlessTask } = setUp();
   let isHandled = false;
   listener[method].mockImplementation(async () => {
-    await new Promise(setImmediate);
+    await jest.advanceTimersByTimeAsync(0);
     isHandled = true;
   });
 

@@ -181,7 +181,7 @@ describe('events', () => {
   it('finishes a background event only after the listener', async () => {
     let isHandled = false;
     createNotificationsOn('android').subscribe(async () => {
-      await new Promise(setImmediate);
+      await jest.advanceTimersByTimeAsync(0);
       isHandled = true;
     });
 
@@ -199,7 +199,7 @@ describe('events', () => {
     const listeners = [jest.fn(), jest.fn()];
 
     listeners.forEach(listener => notifications.subscribe(listener));
-    await new Promise(setImmediate);
+    await jest.advanceTimersByTimeAsync(0);
 
     for (const listener of listeners) {
       expect(listener.mock.calls).toEqual([[{ type: 'press', notificationId: 'rain' }]]);
