@@ -22,6 +22,7 @@ const DEVICE_LIBRARIES = [
   'react-native-device-info',
   'react-native-fs',
   'react-native-geolocation-service',
+  'react-native-haptic-feedback',
   'react-native-localize',
   'react-native-maps',
   'react-native-permissions',
