@@ -170,6 +170,22 @@ describe('recording strips', () => {
     expect(screen.getByRole('button', { name: /^Trek paused/ })).toHaveTextContent(/1:00/);
   });
 
+  it.each([false, true])(
+    'stops a trip only after one confirmation (answer: %s)',
+    async isConfirmed => {
+      const { phone, runtime, user } = await renderApp({ route: 'Speedometer' });
+      await user.press(screen.getByRole('button', { name: /^Start/ }));
+      await user.press(screen.getByRole('button', { name: 'Back' }));
+      await advanceTimers(ANIMATION_MILLIS);
+      phone.dialogs.isConfirmed = isConfirmed;
+
+      await user.press(screen.getByRole('button', { name: /^Stop: / }));
+
+      expect(phone.dialogs.shown).toHaveLength(1);
+      expect(runtime.stores.recordings.getState().trip === null).toBe(isConfirmed);
+    },
+  );
+
   it('stops only the recording whose button is pressed', async () => {
     const { runtime, user } = await renderApp();
     const trip = createRecording();

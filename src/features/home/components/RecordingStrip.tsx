@@ -15,7 +15,13 @@ import { type ActiveRecording, computeRecordingDurationS } from '../../../store/
 
 export const RECORDING_STRIP_HEIGHT = 56;
 
-export function RecordingStrip({ recording }: { recording: ActiveRecording }) {
+export function RecordingStrip({
+  recording,
+  onStop,
+}: {
+  recording: ActiveRecording;
+  onStop(): void;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDistance } = useFormatter();
@@ -37,7 +43,7 @@ export function RecordingStrip({ recording }: { recording: ActiveRecording }) {
       </Touchable>
       <Touchable
         aria-label={t('home.stopRecording', { label: recording.label })}
-        onPress={() => recording.stop()}
+        onPress={() => onStop()}
       >
         <IconCircle icon="stop" color={colors.danger} size={sizes.touchTarget} />
       </Touchable>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -18,16 +19,32 @@ export function useRecordingStripsHeight(): number {
 
 /** Floats over the bottom of Home while a trip or a trek is being recorded. */
 export function RecordingStrips() {
-  const { trip, trek } = useStore(useRuntime().stores.recordings);
+  const { t } = useTranslation();
+  const { services, stores } = useRuntime();
+  const { trip, trek } = useStore(stores.recordings);
   const paddingBottom = useBottomPadding();
+
+  /** A stopped trip cannot be resumed. A trek's `stop` asks its own question, which names the track. */
+  async function confirmAndStopTrip(): Promise<void> {
+    const isConfirmed = await services.dialogs.confirm({
+      title: t('home.stopTrip.title'),
+      message: t('home.stopTrip.message'),
+      confirmLabel: t('home.stopTrip.confirm'),
+      cancelLabel: t('home.stopTrip.cancel'),
+    });
+    if (isConfirmed) {
+      await stores.recordings.getState().trip?.stop();
+    }
+  }
+
   if (trip === null && trek === null) {
     return null;
   }
   return (
     <View style={[styles.strips, { paddingBottom }]}>
       <Fade edge="bottom" style={styles.fade} />
-      {trip && <RecordingStrip recording={trip} />}
-      {trek && <RecordingStrip recording={trek} />}
+      {trip && <RecordingStrip recording={trip} onStop={confirmAndStopTrip} />}
+      {trek && <RecordingStrip recording={trek} onStop={trek.stop} />}
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { banners, shown, unavailable } = useToolLayout();
   const bottomPadding = useBottomPadding();
   const paddingBottom = bottomPadding + useRecordingStripsHeight();
-  // A banner for a passing state, such as waiting for a fix, would move the tiles under the user's finger.
+  // A banner for a transient state, such as waiting for a fix, would move the tiles under the user's finger.
   const hasAccessProblem = useLocation(
     state => state.permission !== 'granted' || !state.isLocationEnabled || !state.isPrecise,
   );
