@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { type ComponentType, useEffect, useState } from 'react';
+import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime, useSetting } from '../core/runtime/RuntimeContext';
@@ -20,6 +20,23 @@ const THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
 };
+
+/** The first screens have no sheets, so that start-up does not evaluate the bottom sheet library. */
+const ROUTES_WITHOUT_SHEETS = ['Home', 'Onboarding'];
+
+function renderScreenLayout({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}): ReactElement {
+  return ROUTES_WITHOUT_SHEETS.includes(route.name) ? (
+    children
+  ) : (
+    <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+  );
+}
 
 function renderScreens(isOnboarded: boolean) {
   return FEATURES.flatMap(feature => Object.entries(feature.routes))
@@ -58,15 +75,14 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }) 
       initialState={initialState}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>
-        <Stack.Navigator
-          key={isOnboarded ? 'tools' : 'onboarding'}
-          initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
-          screenOptions={{ headerShown: false, freezeOnBlur: true }}
-        >
-          {renderScreens(isOnboarded)}
-        </Stack.Navigator>
-      </BottomSheetModalProvider>
+      <Stack.Navigator
+        key={isOnboarded ? 'tools' : 'onboarding'}
+        initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      >
+        {renderScreens(isOnboarded)}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

@@ -30,10 +30,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-/**
- * A sheet above the whole app, open while it is mounted.
- * Its children render in a portal, so they cannot use the screen's route or focus hooks.
- */
+/** A sheet above its screen, open while it is mounted. Its children render in a portal. */
 export function ModalSheet({ title, onClose, children }: Props) {
   const sheet = useRef<BottomSheetModal>(null);
   const isMounted = useIsMountedRef();
@@ -41,7 +38,7 @@ export function ModalSheet({ title, onClose, children }: Props) {
   const bottomPadding = useBottomPadding();
   const navigation = useAppNavigation();
   useBackHandler(true, onClose);
-  // The sheet would otherwise cover a screen that opens by itself, such as a ringing alarm.
+  // Closes when another screen opens by itself, such as a ringing alarm.
   useEffect(() => navigation.addListener('blur', () => sheet.current?.dismiss()), [navigation]);
   useEffect(() => {
     // A sheet rises only for its own input, so the keyboard of the screen beneath would cover it.
