@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { InlineState } from '../../../shared/components/InlineState';
 import type { Tone } from '../../../shared/constants/theme';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { IconName } from '../../../shared/types/icon';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { NoticeName } from '../utils/selectNotice';
 
 const NOTICES: Record<NoticeName, { icon: IconName; tone: Tone; canRetry?: boolean }> = {

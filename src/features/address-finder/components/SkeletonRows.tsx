@@ -6,7 +6,7 @@ import { usePulse } from '../../../shared/hooks/usePulse';
 
 const TITLE_WIDTHS = ['62%', '48%', '70%'] as const;
 
-/** Stands in for the first results while they load. */
+/** Placeholder rows, shown while the first results load. */
 export function SkeletonRows() {
   const progress = usePulse(true);
   const pulseStyle = useAnimatedStyle(() => ({

@@ -12,17 +12,11 @@ const TOWN_ZOOM = 11;
 /** Beyond this distance, showing the user's position too would hide the destination's street. */
 const MAX_SHARED_VIEW_DISTANCE_M = 3000;
 
-type Options = {
-  destinations: Destination[];
-  /** The height that the panel and the sheet cover. The camera is fitted again when it changes. */
-  coveredHeight: number;
-  onMove(): void;
-};
-
-/** Keeps the destinations, and the user when nearby, inside the uncovered part of the map. */
+/** Fits the map to new destinations, and to the user when nearby. The map repeats the fit when its padding changes. */
 export function useDestinationCamera(
   map: RefObject<MapHandle | null>,
-  { destinations, coveredHeight, onMove }: Options,
+  destinations: Destination[],
+  onMove: () => void,
 ): void {
   const { location } = useRuntime().stores;
   const onMoveRef = useLatestRef(onMove);
@@ -38,5 +32,5 @@ export function useDestinationCamera(
     map.current?.fitTo(isNearby ? [...destinations, fix] : destinations, {
       maxZoom: first.kind === 'town' ? TOWN_ZOOM : STREET_ZOOM + 1,
     });
-  }, [coveredHeight, destinations, location, map, onMoveRef]);
+  }, [destinations, location, map, onMoveRef]);
 }

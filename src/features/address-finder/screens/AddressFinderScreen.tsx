@@ -62,11 +62,7 @@ export function AddressFinderScreen({ navigation }: ScreenProps<'AddressFinder'>
     () => (selection ? [selection] : results),
     [results, selection],
   );
-  useDestinationCamera(map, {
-    destinations: framedDestinations,
-    coveredHeight: padding.top + padding.bottom,
-    onMove: stopFollowing,
-  });
+  useDestinationCamera(map, framedDestinations, stopFollowing);
 
   function openPanel(): void {
     setSelection(null);
@@ -76,6 +72,11 @@ export function AddressFinderScreen({ navigation }: ScreenProps<'AddressFinder'>
   function closePanel(): void {
     input.current?.blur();
     setIsPanelOpen(false);
+  }
+
+  function handleMapGesture(): void {
+    input.current?.blur();
+    stopFollowing();
   }
 
   function changeText(newText: string): void {
@@ -112,7 +113,7 @@ export function AddressFinderScreen({ navigation }: ScreenProps<'AddressFinder'>
         onSelect={chooseDestination}
         onPress={closePanel}
         onLongPress={position => showDestination(createPointDestination(position))}
-        onGesture={stopFollowing}
+        onGesture={handleMapGesture}
       />
       <Fade edge="top" opacity={0.9} style={{ height: pillBottom }} />
       <View

@@ -122,6 +122,22 @@ it('closes the sheet first on the Android back button', async () => {
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('Cathedral');
 });
 
+it('leaves the camera where the user moved it when the list closes', async () => {
+  const { phone } = await chooseResult('Cathedral');
+  await runEvent(() => fireEvent(screen.getByRole('searchbox'), 'focus'));
+  await runEvent(() =>
+    fireEvent(screen.getByText(/^Search data/), 'layout', {
+      nativeEvent: { layout: { width: 358, height: 200 } },
+    }),
+  );
+  await runEvent(() => phone.map.props.onGesture());
+  const moveCount = phone.map.cameraMoves.length;
+
+  await runEvent(() => phone.map.props.onPress(PRESSED_POSITION));
+
+  expect(phone.map.cameraMoves).toHaveLength(moveCount);
+});
+
 it('looks up a long press and keeps the pressed coordinates', async () => {
   const place = await savePlace(await pressMap());
 

@@ -9,7 +9,7 @@ import {
 } from './linkParts';
 
 const GEO_POSITION = new RegExp(`^geo:${DECIMAL}, ?${DECIMAL}(?:,${DECIMAL})?(?:[;?]|$)`, 'i');
-const GOOGLE_MARKER = new RegExp(`.*!3d${DECIMAL}!4d${DECIMAL}`);
+const GOOGLE_MARKER = new RegExp(`^.*!3d${DECIMAL}!4d${DECIMAL}`);
 const GOOGLE_VIEWPORT = new RegExp(`/@${DECIMAL},${DECIMAL}`);
 const BING_MARKER = new RegExp(`^point\\.${DECIMAL}_${DECIMAL}`);
 const HASH_VIEWPORT = new RegExp(String.raw`#map=[\d.]+/${DECIMAL}/${DECIMAL}`);
