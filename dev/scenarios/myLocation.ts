@@ -44,6 +44,12 @@ export const scenarios: Record<string, Scenario> = {
       simulator.accuracyM = 2000;
     },
   },
+  travelling: {
+    ...LIVE,
+    configure: (_phone, simulator) => {
+      simulator.speedMs = 45;
+    },
+  },
   denied: { ...LIVE, configure: phone => phone.permissions.setAll('blocked') },
   switchedOff: {
     ...LIVE,

@@ -1,26 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeGeocoder } from '../../../dev/fakes/FakeGeocoder';
 import { DEFAULT_POSITION } from '../../../dev/fakes/fakeLocation';
 import { FakePhone } from '../../../dev/fakes/FakePhone';
-import { UnavailableCameraView } from '../../../dev/fakes/UnavailableCameraView';
+import { KIASMA, openMyLocation } from '../../../test/openMyLocation';
 import { advanceTimers, ANIMATION_MILLIS, renderApp, runEvent } from '../../../test/renderApp';
-import { parseCoordinates } from '../../shared/utils/coordinates/parseCoordinates';
-import { computeDestination, computeDistanceM } from '../../shared/utils/geodesy';
-
-const KIASMA = { lat: 60.17204, lon: 24.93674 };
-
-async function openLocated(options: Parameters<typeof renderApp>[0] = {}) {
-  const geocoder = new FakeGeocoder();
-  const app = await renderApp({ route: 'MyLocation', geocoder, ...options });
-  await app.emitFix();
-  await advanceTimers(ANIMATION_MILLIS);
-  async function pressButton(name: string | RegExp) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await advanceTimers(ANIMATION_MILLIS);
-  }
-  return { ...app, geocoder, pressButton };
-}
+import { computeDestination } from '../../shared/utils/geodesy';
 
 describe('position', () => {
   it('shows the coordinates, accuracy and address once location is granted', async () => {
@@ -36,7 +21,7 @@ describe('position', () => {
   });
 
   it('shows a stale fix as the last known position', async () => {
-    await openLocated();
+    await openMyLocation();
 
     await advanceTimers(20_000);
 
@@ -61,19 +46,19 @@ describe('position', () => {
 
 describe('address', () => {
   it('credits its source', async () => {
-    await openLocated();
+    await openMyLocation();
 
     expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
   });
 
   it('sets the country code', async () => {
-    const { runtime } = await openLocated();
+    const { runtime } = await openMyLocation();
 
     expect(runtime.stores.settings.getState().countryCode).toBe('FI');
   });
 
   it('is not looked up again for GPS drift', async () => {
-    const { emitFix, geocoder } = await openLocated();
+    const { emitFix, geocoder } = await openMyLocation();
 
     for (const bearingDeg of [0, 90, 180, 270]) {
       await advanceTimers(10_000);
@@ -84,7 +69,7 @@ describe('address', () => {
   });
 
   it('is shared with Home without another lookup', async () => {
-    const { pressButton, geocoder } = await openLocated();
+    const { pressButton, geocoder } = await openMyLocation();
 
     await pressButton('Back');
 
@@ -93,7 +78,7 @@ describe('address', () => {
   });
 
   it('disappears as soon as the position has moved away', async () => {
-    const { emitFix } = await openLocated();
+    const { emitFix } = await openMyLocation();
 
     await emitFix(KIASMA);
 
@@ -101,7 +86,7 @@ describe('address', () => {
   });
 
   it('follows real movement', async () => {
-    const { emitFix } = await openLocated();
+    const { emitFix } = await openMyLocation();
     await advanceTimers(15_000);
 
     await emitFix(KIASMA);
@@ -111,7 +96,7 @@ describe('address', () => {
   });
 
   it('is marked as nearby for a train passenger', async () => {
-    const { emitFix } = await openLocated();
+    const { emitFix } = await openMyLocation();
     await advanceTimers(15_000);
     await emitFix({ ...KIASMA, speedMs: 30 });
     await advanceTimers(ANIMATION_MILLIS);
@@ -122,7 +107,7 @@ describe('address', () => {
   });
 
   it('disappears 500 m further on while travelling', async () => {
-    const { emitFix } = await openLocated();
+    const { emitFix } = await openMyLocation();
 
     await emitFix({ ...KIASMA, speedMs: 60 });
 
@@ -131,7 +116,7 @@ describe('address', () => {
   });
 
   it('sets the country code while travelling', async () => {
-    const { emitFix, runtime } = await openLocated();
+    const { emitFix, runtime } = await openMyLocation();
     await runEvent(() => runtime.stores.settings.update({ countryCode: 'SE' }));
     await advanceTimers(15_000);
 
@@ -142,7 +127,7 @@ describe('address', () => {
   });
 
   it('is marked as nearby for an approximate fix', async () => {
-    const { emitFix } = await openLocated();
+    const { emitFix } = await openMyLocation();
 
     await emitFix({ accuracyM: 2000 });
 
@@ -153,7 +138,7 @@ describe('address', () => {
     const phone = new FakePhone();
     phone.connectivity.set(false);
 
-    await openLocated({ phone });
+    await openMyLocation({ phone });
 
     expect(screen.getByText('Offline, so coordinates only')).toBeOnTheScreen();
     expect(screen.getByText('60.16952° N')).toBeOnTheScreen();
@@ -161,151 +146,11 @@ describe('address', () => {
 
   it('is retried after a failure', async () => {
     const geocoder = new FakeGeocoder({ errorKind: 'timeout' });
-    await openLocated({ geocoder });
+    await openMyLocation({ geocoder });
     geocoder.behavior.errorKind = null;
 
     await advanceTimers(31_000);
 
     expect(screen.getByText('Mikonkatu 8')).toBeOnTheScreen();
-  });
-});
-
-describe.each(['decimal', 'dms', 'utm', 'mgrs'] as const)('in %s format', coordinateFormat => {
-  const measureErrorM = (text?: string | null) =>
-    computeDistanceM(parseCoordinates(text ?? '')!, DEFAULT_POSITION);
-
-  it('copies text that parses back to the position', async () => {
-    const { phone, pressButton } = await openLocated({ settings: { coordinateFormat } });
-
-    await pressButton('Copy');
-
-    expect(measureErrorM(phone.clipboard.text)).toBeLessThan(2);
-  });
-
-  it('shares text that parses back to the position', async () => {
-    const { phone, pressButton } = await openLocated({ settings: { coordinateFormat } });
-
-    await pressButton('Share');
-    await pressButton(/^Text/);
-
-    expect(measureErrorM(phone.sharing.texts[0])).toBeLessThan(2);
-  });
-});
-
-describe('sharing', () => {
-  it('sends the address, the coordinates and a geo: URI as text', async () => {
-    const { phone, pressButton } = await openLocated();
-
-    await pressButton('Share');
-    await pressButton(/^Text/);
-
-    expect(phone.sharing.texts).toEqual([
-      'Mikonkatu 8, 00100 Helsinki, Finland\n60.16952° N, 24.94545° E\ngeo:60.169520,24.945450',
-    ]);
-  });
-
-  it('looks up the address of the shared position while travelling', async () => {
-    const { phone, emitFix, pressButton } = await openLocated();
-    await emitFix({ ...KIASMA, speedMs: 60 });
-
-    await pressButton('Share');
-    await pressButton(/^Text/);
-
-    expect(phone.sharing.texts[0]).toMatch(/^Kiasma, /);
-  });
-
-  it('sends the coordinates alone when the lookup takes over 3 s', async () => {
-    const { phone, pressButton } = await openLocated({
-      geocoder: new FakeGeocoder({ delayMillis: 60_000 }),
-    });
-    await pressButton('Share');
-
-    await pressButton(/^Text/);
-    await advanceTimers(3000);
-
-    expect(phone.sharing.texts).toEqual(['60.16952° N, 24.94545° E\ngeo:60.169520,24.945450']);
-  });
-
-  it('shares once for a double tap', async () => {
-    const { phone, pressButton } = await openLocated();
-    await pressButton('Share');
-    const row = screen.getByRole('button', { name: /^Text/ });
-
-    await runEvent(() => fireEvent.press(row));
-    await runEvent(() => fireEvent.press(row));
-
-    expect(phone.sharing.texts).toHaveLength(1);
-  });
-
-  it('tells the recipient when the position is stale', async () => {
-    const { phone, pressButton } = await openLocated();
-    await advanceTimers(20_000);
-
-    await pressButton('Share');
-    await pressButton(/^Text/);
-
-    expect(phone.sharing.texts[0]).toMatch(/^Last known position, .*\d\d:\d\d\n/);
-    expect(parseCoordinates(phone.sharing.texts[0]!)).toEqual(DEFAULT_POSITION);
-  });
-
-  it('sends a map snapshot', async () => {
-    const { phone, pressButton } = await openLocated();
-
-    await pressButton('Share');
-    await pressButton(/^Map snapshot/);
-    await advanceTimers(1000);
-
-    expect(phone.sharing.files).toMatchObject([{ path: '/cache/map.png', mimeType: 'image/png' }]);
-  });
-});
-
-describe('photo', () => {
-  it('shares the captured view with its overlay, not the camera’s file', async () => {
-    const { phone, pressButton } = await openLocated({ route: 'PhotoShare' });
-    await pressButton('Take photo');
-    fireEvent(screen.getByLabelText('Your photo'), 'load');
-
-    await pressButton('Share photo');
-
-    expect(phone.sharing.files).toMatchObject([
-      { path: '/cache/capture.jpg', mimeType: 'image/jpeg' },
-    ]);
-  });
-
-  it('keeps the coordinates of the moment when it was taken', async () => {
-    const { emitFix, pressButton } = await openLocated({ route: 'PhotoShare' });
-    await pressButton('Take photo');
-
-    await emitFix(KIASMA);
-
-    expect(screen.getByText('60.16952° N, 24.94545° E')).toBeOnTheScreen();
-  });
-
-  it('cannot be taken without a live fix', async () => {
-    await renderApp({ route: 'PhotoShare' });
-
-    expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
-  });
-
-  it('recovers when the user returns with the camera allowed', async () => {
-    const phone = new FakePhone();
-    phone.permissions.statuses.camera = 'blocked';
-    const { pressButton } = await openLocated({ route: 'PhotoShare', phone });
-    await pressButton('Open settings');
-
-    await runEvent(() => phone.appLifecycle.set(false));
-    phone.permissions.statuses.camera = 'granted';
-    await runEvent(() => phone.appLifecycle.set(true));
-
-    expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
-  });
-
-  it('explains a camera that does not start', async () => {
-    const phone = new FakePhone();
-    phone.CameraView = UnavailableCameraView;
-
-    await openLocated({ route: 'PhotoShare', phone });
-
-    expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
   });
 });
