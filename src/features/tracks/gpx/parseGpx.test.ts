@@ -55,6 +55,23 @@ describe('content', () => {
     expect(gpx.tracks[0].name).toBe('Tea & <Cake> Hut');
   });
 
+  it('reads a file with a DOCTYPE, a style sheet and comments around the root', async () => {
+    const gpx = await parseText(
+      `<?xml version='1.0' standalone='no' ?>\n<?xml-stylesheet href="a.xsl"?><!DOCTYPE gpx SYSTEM "gpx.dtd">` +
+        `<!-- a & b -->${createTrackXml(POINT)}<!-- end -->\n`,
+    );
+
+    expect(gpx.tracks[0].name).toBe('Walk');
+  });
+
+  it('decodes the predefined entities and character references', async () => {
+    const gpx = await parseText(
+      createTrackXml(POINT, '[&lt;&gt; &amp;amp; &quot;&apos;] &#228;&#x1F3D4;'),
+    );
+
+    expect(gpx.tracks[0].name).toBe(`[<> &amp; "'] ä🏔`);
+  });
+
   it('reads a route with its elevations', async () => {
     const gpx = await parseText(
       '<gpx><rte><name>Ridge</name><rtept lat="1" lon="2"><ele>30.5</ele></rtept></rte></gpx>',
@@ -144,6 +161,17 @@ describe('unreadable files', () => {
       createTrackXml(`<!-- a ${POINT}<!-- b -->`),
       'malformedAtLine',
     ],
+    ['an undefined entity', createTrackXml(POINT, 'Tea&nbsp;Hut'), 'malformedAtLine'],
+    ['a bare ampersand in an attribute', '<gpx><link href="?a=1&b=2"/></gpx>', 'malformedAtLine'],
+    ['an undefined entity in an attribute', '<gpx creator="&copy;"/>', 'malformedAtLine'],
+    ['a control character', createTrackXml(POINT, 'A\u0001B'), 'malformedAtLine'],
+    ['a reference to a forbidden character', createTrackXml(POINT, '&#0;'), 'malformedAtLine'],
+    ['a reference to a surrogate', createTrackXml(POINT, '&#xD800;'), 'malformedAtLine'],
+    ['a CDATA terminator in text', createTrackXml(POINT, 'A ]]> B'), 'malformedAtLine'],
+    ['CDATA outside the root', '<![CDATA[]]><gpx/>', 'malformedAtLine'],
+    ['two hyphens in a comment', '<gpx><!-- a -- b --></gpx>', 'malformedAtLine'],
+    ['an XML declaration inside the root', '<gpx><?xml version="1.0"?></gpx>', 'malformedAtLine'],
+    ['a DOCTYPE inside the root', '<gpx><!DOCTYPE gpx></gpx>', 'malformedAtLine'],
     ['a second root', '<gpx/><gpx/>', 'malformedAtLine'],
     ['text after the root', '<gpx/>text', 'malformedAtLine'],
     [

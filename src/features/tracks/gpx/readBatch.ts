@@ -23,7 +23,7 @@ const parser = new XMLParser({
   removeNSPrefix: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  // Also decodes numeric character references.
+  // Character references are decoded only with this option. `XmlScanner` has refused HTML's named entities.
   htmlEntities: true,
   // A name such as "007" stays a string.
   parseTagValue: false,
