@@ -2,6 +2,7 @@ import { FakePhone } from '../dev/fakes/FakePhone';
 import type { AppRuntime } from '../src/core/runtime/appRuntime';
 import { readDocument } from '../src/features/tracks/library/trackChunks';
 import { getTrackSummaries } from '../src/features/tracks/library/trackLibrary';
+import type { TrekFix } from '../src/features/tracks/trek/smoothAltitude';
 import { getTrekRecorder } from '../src/features/tracks/trek/TrekRecorder';
 import { createTimeSlicer } from '../src/features/tracks/utils/createTimeSlicer';
 import { computeRecordingDurationS } from '../src/store/recordingsStore';
@@ -35,11 +36,8 @@ export class TrekDriver {
     this.runtime = (await startRuntime({ phone: this.phone })).runtime;
   }
 
-  /** Clearing Jest's timers also resets its clock. */
   endProcess(): void {
-    const nowMillis = Date.now();
     terminateProcess(this.phone);
-    jest.setSystemTime(nowMillis);
   }
 
   async startTrek(): Promise<void> {
@@ -50,6 +48,17 @@ export class TrekDriver {
   async walkTo(lat: number, afterS = 0): Promise<void> {
     advanceClock(afterS);
     await this.phone.emitFix({ lat, lon: 8, speedMs: 1.2 });
+  }
+
+  /** Sets the clock to each fix, and emits its pressure, if any, just before it. */
+  async emitFixes(fixes: TrekFix[]): Promise<void> {
+    for (const { pressureHpa, ...fix } of fixes) {
+      jest.setSystemTime(fix.timestampMillis);
+      if (pressureHpa !== undefined) {
+        this.phone.sensors.emit('barometer', pressureHpa);
+      }
+      await this.phone.emitFix(fix);
+    }
   }
 
   /** 12 m and 10 s apart, from 46° N. */

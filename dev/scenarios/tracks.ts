@@ -173,8 +173,8 @@ function showTrek(status: Trek['status'], overrides: Scenario = {}): Scenario {
   };
 }
 
-async function followLakeLoop(runtime: AppRuntime): Promise<void> {
-  const track = await addSamples(runtime, LIBRARY);
+async function followFirstSample(runtime: AppRuntime, samples = LIBRARY): Promise<void> {
+  const track = await addSamples(runtime, samples);
   await getTrekStore(runtime).update({ followedTrackId: track?.id ?? null });
 }
 
@@ -241,9 +241,13 @@ export const scenarios: Record<string, Scenario> = {
   trekkingReady: beforeTrek,
   trekkingPaused: showTrek('paused'),
   trekkingFinish: showTrek('recording', { steps: [{ press: 'Stop' }] }),
-  trekkingFollowing: showTrek('recording', { seed: followLakeLoop }),
-  trekkingFollowReady: { ...beforeTrek, seed: followLakeLoop },
-  trekkingFollowMenu: { ...beforeTrek, seed: followLakeLoop, steps: [{ press: 'Follow a track' }] },
+  trekkingFollowing: showTrek('recording', { seed: runtime => followFirstSample(runtime) }),
+  trekkingFollowReady: { ...beforeTrek, seed: runtime => followFirstSample(runtime) },
+  trekkingFollowMenu: {
+    ...beforeTrek,
+    seed: runtime => followFirstSample(runtime, [LAKE, WEEK, ROUTE, ROUTE]),
+    steps: [{ press: 'Follow a track' }],
+  },
   trekkingWaiting: {
     ...beforeTrek,
     configure(_, simulator) {
@@ -259,6 +263,11 @@ export const scenarios: Record<string, Scenario> = {
   trekkingForegroundOnly: showTrek('recording', {
     configure(phone) {
       phone.permissions.statuses.backgroundLocation = 'blocked';
+    },
+  }),
+  trekkingTrackerFailed: showTrek('recording', {
+    configure(phone) {
+      phone.backgroundTracker.failsToStart = true;
     },
   }),
   trekkingDenied: { ...beforeTrek, configure: phone => phone.permissions.setAll('blocked') },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
 import { MapButton } from '../../../shared/components/IconButton';
-import { exportTrack } from '../library/trackActions';
+import { exportTrack } from '../library/exportTrack';
 import type { TrackSummary } from '../library/trackSummary';
 
 export function ExportButton({ track }: { track: TrackSummary }) {

@@ -5,12 +5,9 @@ import { useFormatter } from '../../../core/runtime/useFormatter';
 import { ActionSheet, type SheetAction } from '../../../shared/components/ActionSheet';
 import { MapButton } from '../../../shared/components/IconButton';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
-import { joinQuantity } from '../../../shared/utils/formatter';
-import { sortTracks } from '../library/sortTracks';
-import { hasLines, type TrackSummary } from '../library/trackSummary';
-import { describeOrigin } from '../utils/describeTrack';
-
-const MAX_LISTED_COUNT = 5;
+import type { TrackSummary } from '../library/trackSummary';
+import { describeLengthAndOrigin } from '../utils/describeTrack';
+import { listFollowChoices } from '../utils/listFollowChoices';
 
 type Props = {
   tracks: TrackSummary[];
@@ -18,7 +15,7 @@ type Props = {
   onChange(trackId: string | null): void;
 };
 
-/** Offers the most recently added tracks. Any other can be followed from its own screen. */
+/** Offers a few tracks. Any other can be followed from its own screen. */
 export function FollowTrackButton({ tracks, followedTrack, onChange }: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -26,16 +23,11 @@ export function FollowTrackButton({ tracks, followedTrack, onChange }: Props) {
   const [isOpen, setIsOpen] = useState(false);
 
   function listActions(): SheetAction[] {
-    // Names label the rows, so only the newest track of each name is listed.
-    const recentTracks = sortTracks(tracks.filter(hasLines), 'added')
-      .slice(0, MAX_LISTED_COUNT)
-      .filter(
-        (track, index, listed) => listed.findIndex(({ name }) => name === track.name) === index,
-      );
-    const actions = recentTracks.map((track): SheetAction => ({
+    const choices = listFollowChoices(tracks, followedTrack);
+    const actions = choices.map(({ track, label }): SheetAction => ({
       icon: 'map-marker-path',
-      label: track.name,
-      detail: `${joinQuantity(formatter.formatDistance(track.distanceM))} · ${describeOrigin(track, formatter)}`,
+      label,
+      detail: describeLengthAndOrigin(track, formatter),
       isSelected: track === followedTrack,
       onPress: () => onChange(track.id),
     }));

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
+import { confirmDestructiveAction } from '../../../core/runtime/userActions';
 import { ActionSheet } from '../../../shared/components/ActionSheet';
 import { MapButton } from '../../../shared/components/IconButton';
 import { PromptSheet } from '../../../shared/components/PromptSheet';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { nameSchema } from '../../../shared/utils/schemas';
-import { deleteTrack } from '../library/trackActions';
-import { getTrackSummaries } from '../library/trackLibrary';
+import { getTrackSummaries, removeTrack } from '../library/trackLibrary';
 import type { TrackSummary } from '../library/trackSummary';
 
 export function TrackOptionsButton({ track }: { track: TrackSummary }) {
@@ -19,8 +19,14 @@ export function TrackOptionsButton({ track }: { track: TrackSummary }) {
   const closeSheet = (): void => setSheet(null);
 
   async function handleDelete(): Promise<void> {
-    if ((await deleteTrack(runtime, track)) && navigation.isFocused()) {
+    const isConfirmed = await confirmDestructiveAction(runtime, {
+      title: t('tracks.detail.deleteTitle', { name: track.name }),
+      message: t('tracks.detail.deleteMessage'),
+    });
+    if (isConfirmed) {
+      // Leaves first, because removing the points of a long track takes a visible time.
       navigation.goBack();
+      await removeTrack(runtime, track.id);
     }
   }
 

@@ -7,19 +7,20 @@ import { useFormatter } from '../../../core/runtime/useFormatter';
 import { Banner } from '../../../shared/components/Banner';
 import { joinQuantity } from '../../../shared/utils/formatter';
 import { MAX_ACCURACY_M } from '../../../shared/utils/odometer';
-import { selectLiveFix } from '../../../store/locationStore';
+import { selectCanTrackInBackground, selectLiveFix } from '../../../store/locationStore';
 
 /** Says what keeps a trek from being recorded, now or with the screen off. */
 export function TrekNotice() {
   const { t } = useTranslation();
-  const { location, services } = useRuntime();
+  const { location } = useRuntime();
   const { formatAccuracy } = useFormatter();
   const isWeak = useLocation(
     state => state.isPrecise && (selectLiveFix(state)?.accuracyM ?? 0) > MAX_ACCURACY_M,
   );
-  const backgroundPermission = useLocation(state =>
-    state.permission === 'granted' ? state.backgroundPermission : null,
+  const isForegroundOnly = useLocation(
+    state => state.permission === 'granted' && !selectCanTrackInBackground(state),
   );
+  const hasTrackerFailed = useLocation(state => state.hasTrackerFailed);
   return (
     <>
       <LocationBanner />
@@ -33,17 +34,15 @@ export function TrekNotice() {
           })}
         />
       )}
-      {backgroundPermission !== null && backgroundPermission !== 'granted' && (
+      {isForegroundOnly && (
         <Banner
           tone="warning"
           icon="cellphone-lock"
           title={t('tracks.trekking.foregroundTitle')}
-          message={t('tracks.trekking.foregroundMessage')}
-          onPress={() =>
-            backgroundPermission === 'requestable'
-              ? location.requestPermission('backgroundLocation')
-              : services.permissions.openAppSettings()
-          }
+          message={t(
+            `tracks.trekking.${hasTrackerFailed ? 'trackerFailedMessage' : 'foregroundMessage'}`,
+          )}
+          onPress={() => location.enableBackgroundTracking()}
         />
       )}
     </>

@@ -5,7 +5,7 @@ import { GpxError } from './GpxError';
 import { readBatch } from './readBatch';
 import { splitXml } from './splitXml';
 
-const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 
 export type ParseOptions = {
   signal?: AbortSignal;

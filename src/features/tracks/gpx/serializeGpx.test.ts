@@ -71,6 +71,16 @@ it('writes small numbers without an exponent', () => {
   expect(serializeWaypoint({ lat: 2 ** -20 })).toContain('lat="0.00000095367431640625"');
 });
 
+it('writes a whole second without a fraction', () => {
+  expect(serializeWaypoint({ timestampMillis: Date.UTC(2026, 8, 6, 9, 10) })).toContain(
+    '<time>2026-09-06T09:10:00Z</time>',
+  );
+});
+
+it('writes a point without values as an empty element', () => {
+  expect(serializeWaypoint({})).toContain('<wpt lat="46" lon="8"/>');
+});
+
 it('writes the antimeridian as -180', () => {
   expect(serializeWaypoint({ lon: 180 })).toContain('lon="-180"');
 });

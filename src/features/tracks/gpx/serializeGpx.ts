@@ -22,32 +22,41 @@ function formatDecimal(value: number): string {
   return text.includes('e-') ? value.toFixed(100).replace(/\.?0+$/, '') : text;
 }
 
-function formatPoint(elementName: string, point: GpxPoint): string {
+function formatTime(timestampMillis: number): string {
+  return new Date(timestampMillis).toISOString().replace('.000Z', 'Z');
+}
+
+function formatPoint(elementName: string, point: GpxPoint, includesSpeed: boolean): string {
   const { lat, lon, ele, timestampMillis, speedMs, name } = point;
   // The schema's longitude range excludes +180.
   const position = `lat="${formatDecimal(lat)}" lon="${formatDecimal(lon === 180 ? -180 : lon)}"`;
   const children = [
     ele === null ? '' : `<ele>${formatDecimal(ele)}</ele>`,
-    timestampMillis === null ? '' : `<time>${new Date(timestampMillis).toISOString()}</time>`,
+    timestampMillis === null ? '' : `<time>${formatTime(timestampMillis)}</time>`,
     formatName(name),
     // GPX 1.1 has no speed element of its own.
-    speedMs === null
+    speedMs === null || !includesSpeed
       ? ''
       : `<extensions><gpxtpx:TrackPointExtension><gpxtpx:speed>${formatDecimal(speedMs)}</gpxtpx:speed></gpxtpx:TrackPointExtension></extensions>`,
-  ];
-  return `<${elementName} ${position}>${children.join('')}</${elementName}>\n`;
+  ].join('');
+  return children === ''
+    ? `<${elementName} ${position}/>\n`
+    : `<${elementName} ${position}>${children}</${elementName}>\n`;
 }
 
-/** The lines of a GPX 1.1 file, so that a large file can be written without building it in memory. */
-export function* generateGpxLines({ tracks, routes, waypoints }: GpxDocument): Generator<string> {
+/** The lines of a GPX 1.1 file, so that a large one can be built without blocking the thread. */
+export function* generateGpxLines(
+  { tracks, routes, waypoints }: GpxDocument,
+  { includesSpeed = true } = {},
+): Generator<string> {
   yield HEADER;
   for (const waypoint of waypoints) {
-    yield formatPoint('wpt', waypoint);
+    yield formatPoint('wpt', waypoint, includesSpeed);
   }
   for (const route of routes) {
     yield `<rte>${formatName(route.name)}\n`;
     for (const point of route.points) {
-      yield formatPoint('rtept', point);
+      yield formatPoint('rtept', point, includesSpeed);
     }
     yield '</rte>\n';
   }
@@ -56,7 +65,7 @@ export function* generateGpxLines({ tracks, routes, waypoints }: GpxDocument): G
     for (const segment of track.segments) {
       yield '<trkseg>\n';
       for (const point of segment) {
-        yield formatPoint('trkpt', point);
+        yield formatPoint('trkpt', point, includesSpeed);
       }
       yield '</trkseg>\n';
     }

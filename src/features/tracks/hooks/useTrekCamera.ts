@@ -1,7 +1,8 @@
-import { type RefObject, useEffect, useState } from 'react';
+import { type RefObject, useCallback, useState } from 'react';
 
 import { useLocation } from '../../../core/location/useLocation';
 import { STREET_ZOOM } from '../../../core/map/AppMap';
+import { useActiveEffect } from '../../../core/runtime/useActiveEffect';
 import type { MapHandle } from '../../../shared/services/map';
 import type { LatLon } from '../../../shared/types/geo';
 
@@ -18,7 +19,7 @@ export function useTrekCamera(
   const [mode, setMode] = useState<CameraMode>('overview');
   const position = useLocation(({ fix }) => fix && { lat: fix.lat, lon: fix.lon });
 
-  useEffect(() => {
+  const moveCamera = useCallback(() => {
     if (mode === 'overview') {
       const points = position && includesPosition ? [...extent, position] : extent;
       map.current?.fitTo(points, { maxZoom: OVERVIEW_MAX_ZOOM });
@@ -26,6 +27,8 @@ export function useTrekCamera(
       map.current?.moveTo(position, STREET_ZOOM);
     }
   }, [extent, includesPosition, map, mode, position]);
+  // Fixes go on arriving for hours while the screen is off.
+  useActiveEffect(moveCamera);
 
   return [mode, setMode];
 }

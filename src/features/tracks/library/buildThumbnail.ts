@@ -3,6 +3,7 @@ import simplify from 'simplify-js';
 import { projectPosition, wrapNear } from '../../../shared/map/geometry/mercator';
 import { createWorldPath } from '../../../shared/map/geometry/paths';
 import type { LatLon } from '../../../shared/types/geo';
+import { countPoints } from '../utils/simplifyLine';
 import { THUMBNAIL_SIZE, type TrackSummary } from './trackSummary';
 
 const MARGIN = 11;
@@ -20,7 +21,7 @@ function sampleEvenly<Item>(items: Item[], stride: number): Item[] {
 /** An outline for the library's list. A line of one point becomes a dot. */
 export function buildThumbnail(allLines: LatLon[][]): TrackSummary['thumbnail'] {
   const lines = sampleEvenly(allLines, Math.ceil(allLines.length / MAX_LINE_COUNT));
-  const stride = Math.ceil(lines.reduce((count, line) => count + line.length, 0) / MAX_POINT_COUNT);
+  const stride = Math.ceil(countPoints(lines) / MAX_POINT_COUNT);
   let previousX: number | null = null;
   const worldLines = lines.map(line =>
     sampleEvenly(line, stride).map(position => {

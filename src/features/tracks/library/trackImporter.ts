@@ -70,7 +70,7 @@ async function runImport(runtime: AppRuntime, file: ExternalFile, task: Task): P
   }
 }
 
-/** Imports one file at a time, and keeps going when the user leaves the library. */
+/** Imports one file at a time, and continues when the user leaves the library. */
 export const getTrackImporter = definePerRuntime(runtime => {
   const store = createMemoryStore<ImportState>(runtime.persistence, {
     progress: null,

@@ -46,7 +46,12 @@ async function settleTrack(runtime: AppRuntime, trackId: string): Promise<void> 
   }
 }
 
-function journalTrack(runtime: AppRuntime, trackId: string): Promise<boolean> {
+export async function isTrackJournaled(runtime: AppRuntime, trackId: string): Promise<boolean> {
+  const journal = getCleanupJournal(runtime);
+  return (await journal.load()) && journal.getState().trackIds.includes(trackId);
+}
+
+export function journalTrack(runtime: AppRuntime, trackId: string): Promise<boolean> {
   return getCleanupJournal(runtime).update(({ trackIds }) => ({
     trackIds: [...trackIds, trackId],
   }));

@@ -59,6 +59,41 @@ describe('trekking', () => {
     expect(screen.getByText('Recording stops with the screen')).toBeOnTheScreen();
   });
 
+  it('says that recording stops with the screen when the tracker fails to start', async () => {
+    const app = await renderApp({ route: 'Trekking' });
+    app.phone.backgroundTracker.failsToStart = true;
+
+    await pressButton(app, 'Start');
+
+    expect(screen.getByText('Recording stops with the screen')).toBeOnTheScreen();
+  });
+
+  it('draws the live path over a route that was imported to follow', async () => {
+    const app = await renderApp({ route: 'Trekking' });
+    app.phone.files.setPickedFile(
+      'Ridge.gpx',
+      '<gpx><rte><rtept lat="46" lon="8"/><rtept lat="46.01" lon="8"/></rte></gpx>',
+    );
+    for (const name of [
+      'Follow a track',
+      /Open Tracks/,
+      'Import GPX',
+      /^Ridge/,
+      'Track options',
+      /Follow this track/,
+      'Start',
+    ]) {
+      await pressButton(app, name);
+    }
+
+    await walkLeg(app, 46);
+
+    expect(app.phone.map.props.lines).toMatchObject([
+      { kind: 'guide', points: [{ lat: 46 }, { lat: 46.01 }] },
+      { kind: 'track', points: [{ lat: 46 }, { lat: 46.0002 }] },
+    ]);
+  });
+
   it('can still be stopped after location access is taken away', async () => {
     const { phone, runtime } = await renderWalkedTrek();
 

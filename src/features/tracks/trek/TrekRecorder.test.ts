@@ -1,7 +1,7 @@
 import { createFix } from '../../../../dev/fakes/fakeLocation';
-import { simulateFixes } from '../../../../test/simulateFixes';
+import { simulateFixesWithPressure } from '../../../../test/simulatePressure';
 import { advanceClock, HOUR_S, TrekDriver } from '../../../../test/TrekDriver';
-import { exportTrack } from '../library/trackActions';
+import { exportTrack } from '../library/exportTrack';
 import { getTrackImporter } from '../library/trackImporter';
 import { getTrackSummaries } from '../library/trackLibrary';
 import { appendTail, loadStoredPath } from './trekPath';
@@ -46,6 +46,24 @@ describe('gaps', () => {
     await driver.runtime.location.waitUntilIdle();
     await driver.walkTo(46);
     driver.phone.appLifecycle.set(false);
+    advanceClock(600);
+    driver.phone.appLifecycle.set(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    await driver.walkTo(46.01);
+
+    expect((await driver.stopAndRead()).track).toMatchObject({ segmentCount: 2, distanceM: 0 });
+  });
+
+  it('starts a segment after the screen was off with a tracker that failed to start', async () => {
+    await driver.recorder.pause();
+    await driver.runtime.location.waitUntilIdle();
+    driver.phone.backgroundTracker.failsToStart = true;
+    await driver.startTrek();
+    await jest.advanceTimersByTimeAsync(0);
+    await driver.walkTo(46, 1);
+    driver.phone.appLifecycle.set(false);
+    await jest.advanceTimersByTimeAsync(0);
     advanceClock(600);
     driver.phone.appLifecycle.set(true);
     await jest.advanceTimersByTimeAsync(0);
@@ -188,10 +206,7 @@ it('exports a trek that imports with the same statistics', async () => {
     { durationS: 600, speedMs: 1.4, climbRateMs: -0.1, turnDeg: 90 },
     { durationS: 60, speedMs: 0 },
   ];
-  for (const fix of simulateFixes(legs, { seed: 1, startMillis: Date.now() })) {
-    jest.setSystemTime(fix.timestampMillis);
-    await driver.phone.emitFix(fix);
-  }
+  await driver.emitFixes(simulateFixesWithPressure(legs, { seed: 1, startMillis: Date.now() }));
   const { distanceM, gainM } = getTrekStore(driver.runtime).getState().trek.totals;
   const { track } = await driver.stopAndRead();
 

@@ -1,10 +1,18 @@
 import type { LocationRegistration } from '../../../core/location/LocationManager';
 import { type AppRuntime, definePerRuntime } from '../../../core/runtime/appRuntime';
 import { i18n } from '../../../i18n';
-import type { Fix } from '../../../shared/types/geo';
 import { createId } from '../../../shared/utils/createId';
 import { createSerialQueue } from '../../../shared/utils/serialQueue';
-import { findTrack, getTrackSummaries, removeTrack } from '../library/trackLibrary';
+import { selectCanTrackInBackground } from '../../../store/locationStore';
+import {
+  findTrack,
+  getTrackSummaries,
+  isTrackJournaled,
+  journalTrack,
+  removeTrack,
+} from '../library/trackLibrary';
+import { type PressureMonitor, startPressureMonitor } from './pressureMonitor';
+import type { TrekFix } from './smoothAltitude';
 import { addFixToTrek, createTrek, endTrekSegment, getOpenPoint, type Trek } from './trek';
 import { flushTail, getTrekStore, saveTrekAsTrack, TREK_CHUNK_POINT_COUNT } from './trekStorage';
 
@@ -32,18 +40,23 @@ export class TrekRecorder {
   private readonly store: ReturnType<typeof getTrekStore>;
   /** Ahead of the store by the fixes since the last write, none of which added a point. */
   private trek: Trek | null = null;
-  private registration: LocationRegistration | null = null;
+  private sources: { location: LocationRegistration; pressure: PressureMonitor } | null = null;
   /** Null after a launch, or after time in the background without the tracker. */
   private lastSource: FixSource | null = null;
   private isStored = true;
 
   constructor(private readonly runtime: AppRuntime) {
     this.store = getTrekStore(runtime);
-    runtime.stores.device.subscribe(({ isForeground }) => {
-      if (!isForeground && runtime.stores.location.getState().backgroundPermission !== 'granted') {
+    const { device, location } = runtime.stores;
+    const detectInterruption = (): void => {
+      if (!device.getState().isForeground && !selectCanTrackInBackground(location.getState())) {
         this.lastSource = null;
       }
-    });
+    };
+    device.subscribe(detectInterruption);
+    location.subscribe(detectInterruption);
+    // Retries a read that failed at launch.
+    device.subscribe(() => this.store.load());
   }
 
   /** Continues the trek that an earlier process left, recording or paused. */
@@ -57,7 +70,7 @@ export class TrekRecorder {
       return;
     }
     this.adoptStoredTrek();
-    if (this.trek?.status === 'paused' && (await this.isInLibrary(this.trek))) {
+    if (this.trek && (await this.hasEnded(this.trek))) {
       await this.save(null);
     }
   }
@@ -97,7 +110,11 @@ export class TrekRecorder {
   discard(): Promise<void> {
     return this.enqueue(async () => {
       const { trek } = this;
-      if (trek && (await this.save(null))) {
+      if (trek === null) {
+        return;
+      }
+      await journalTrack(this.runtime, trek.id);
+      if (await this.save(null)) {
         await removeTrack(this.runtime, trek.id);
       }
     });
@@ -121,7 +138,7 @@ export class TrekRecorder {
 
   private adoptStoredTrek(): void {
     this.trek = this.store.getState().trek;
-    this.updateRegistration();
+    this.updateSources();
   }
 
   private isContinuous(trek: Trek, timeMillis: number, source: FixSource): boolean {
@@ -129,8 +146,14 @@ export class TrekRecorder {
     return timeMillis - (trek.lastFixMillis ?? timeMillis) <= maxGapMillis;
   }
 
-  /** True when the process ended between saving the track and clearing the trek. */
-  private async isInLibrary({ id }: Trek): Promise<boolean> {
+  /** True when the trek was discarded or saved as a track, and the process ended before it was cleared. */
+  private async hasEnded({ id, status }: Trek): Promise<boolean> {
+    if (await isTrackJournaled(this.runtime, id)) {
+      return true;
+    }
+    if (status === 'recording') {
+      return false;
+    }
     const summaries = getTrackSummaries(this.runtime);
     return (await summaries.load()) && findTrack(summaries.getState().items, id) !== undefined;
   }
@@ -179,7 +202,7 @@ export class TrekRecorder {
   }
 
   /** Resolves to false while there are points that storage has refused. */
-  private async recordFix(fix: Fix, source: FixSource): Promise<boolean> {
+  private async recordFix(fix: TrekFix, source: FixSource): Promise<boolean> {
     const { trek } = this;
     const { timestampMillis } = fix;
     const continuedTrek =
@@ -203,28 +226,37 @@ export class TrekRecorder {
 
   private async save(trek: Trek | null): Promise<boolean> {
     this.trek = trek && (await flushTail(this.runtime.persistence, trek, TREK_CHUNK_POINT_COUNT));
-    this.updateRegistration();
+    this.updateSources();
     this.isStored = await this.store.update({ trek: this.trek });
     return this.isStored;
   }
 
-  private updateRegistration(): void {
+  private updateSources(): void {
     if (this.trek?.status !== 'recording') {
-      this.registration?.release();
-      this.registration = null;
+      this.sources?.location.release();
+      this.sources?.pressure.stop();
+      this.sources = null;
       return;
     }
-    this.registration ??= this.runtime.location.register({
+    this.sources ??= this.startSources();
+  }
+
+  private startSources() {
+    const pressure = startPressureMonitor(this.runtime.services.sensors);
+    const location = this.runtime.location.register({
       ...TREK_RATE,
       background: { label: i18n.t('tracks.trekking.name'), isContinuous: true },
       onFix: (fix, { isReplay }) => {
+        if (isReplay) {
+          return this.enqueue(() => this.recordFix(fix, 'replay'));
+        }
         // The first live fix can be an old one from the system's cache.
-        const isCached = !isReplay && this.runtime.stores.location.getState().isStale;
-        return isCached
-          ? undefined
-          : this.enqueue(() => this.recordFix(fix, isReplay ? 'replay' : 'live'));
+        const isCached = this.runtime.stores.location.getState().isStale;
+        const trekFix = { ...fix, pressureHpa: pressure.getPressureHpa() };
+        return isCached ? undefined : this.enqueue(() => this.recordFix(trekFix, 'live'));
       },
     });
+    return { location, pressure };
   }
 }
 

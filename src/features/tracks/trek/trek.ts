@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { Fix } from '../../../shared/types/geo';
 import {
   createOdometer,
   odometerStateSchema,
@@ -17,7 +16,7 @@ import {
   endTotalsSegment,
   trackTotalsSchema,
 } from '../utils/trackTotals';
-import { smoothAltitude, smoothedAltitudeSchema } from './smoothAltitude';
+import { smoothAltitude, smoothedAltitudeSchema, type TrekFix } from './smoothAltitude';
 
 /** A segment that ends sooner than this after its last point gets no closing point. */
 const MIN_CLOSING_MILLIS = 1000;
@@ -98,7 +97,7 @@ function closeSegment(trek: Trek, endMillis: number): Trek {
   return { ...closedTrek, totals: endTotalsSegment(closedTrek.totals) };
 }
 
-/** Neither the way nor the time from `endMillis` to the next accepted fix is counted. */
+/** Neither the distance nor the time from `endMillis` to the next accepted fix is counted. */
 export function endTrekSegment(trek: Trek, endMillis: number): Trek {
   return {
     ...closeSegment(trek, endMillis),
@@ -108,7 +107,7 @@ export function endTrekSegment(trek: Trek, endMillis: number): Trek {
 }
 
 /** Appends a point when the odometer accepts `fix`. */
-export function addFixToTrek(trek: Trek, fix: Fix): Trek {
+export function addFixToTrek(trek: Trek, fix: TrekFix): Trek {
   const odometer = updateOdometer(trek.odometer, fix);
   const isPlausible = odometer.latest !== trek.odometer.latest;
   const altitude = isPlausible ? smoothAltitude(trek.altitude, fix) : trek.altitude;

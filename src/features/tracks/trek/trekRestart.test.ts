@@ -7,6 +7,16 @@ beforeEach(async () => {
   driver = await TrekDriver.createRecording();
 });
 
+async function relaunchWithFailedRead() {
+  driver.endProcess();
+  const { storage } = driver.phone;
+  const getMany = storage.getMany.bind(storage);
+  storage.getMany = keys =>
+    keys.includes('trek') ? Promise.reject(new Error('Locked')) : getMany(keys);
+  await driver.launchApp();
+  storage.getMany = getMany;
+}
+
 describe('after the process ends', () => {
   it('keeps the points and the duration', async () => {
     await driver.walkTo(46);
@@ -51,7 +61,7 @@ describe('after the process ends', () => {
     });
   });
 
-  it('counts the time and the way that the tracker went on recording', async () => {
+  it('counts the time and the distance that the tracker went on recording', async () => {
     await driver.walkSteps(1);
     driver.endProcess();
     await driver.walkSteps(360, 1);
@@ -73,7 +83,7 @@ describe('after the process ends', () => {
     expect((await driver.stopAndRead()).segments.flat()).toHaveLength(601);
   });
 
-  it('leaves out the time and the way while the phone was off', async () => {
+  it('leaves out the time and the distance while the phone was off', async () => {
     await driver.walkTo(46);
     await driver.walkTo(46.001, 100);
     driver.endProcess();
@@ -102,17 +112,41 @@ describe('after the process ends', () => {
 
   it('continues a trek that could not be read at launch instead of replacing it', async () => {
     await driver.walkSteps(3);
-    driver.endProcess();
-    const getMany = driver.phone.storage.getMany.bind(driver.phone.storage);
-    driver.phone.storage.getMany = keys =>
-      keys.includes('trek') ? Promise.reject(new Error('Locked')) : getMany(keys);
-    await driver.launchApp();
-    driver.phone.storage.getMany = getMany;
+    await relaunchWithFailedRead();
 
     await driver.startTrek();
     await driver.walkSteps(2, 3);
 
     expect((await driver.stopAndRead()).segments[0]).toHaveLength(5);
+  });
+
+  it('resumes a trek that could not be read at launch when the app is next opened', async () => {
+    await driver.walkSteps(3);
+    driver.phone.appLifecycle.set(false);
+    await relaunchWithFailedRead();
+
+    driver.phone.appLifecycle.set(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(driver.phone.backgroundTracker.config).toMatchObject({ isContinuous: true });
+  });
+
+  it.each([1, 2])('finishes a discard that ended after write %d', async writeCount => {
+    await driver.walkSteps(150);
+    const { storage } = driver.phone;
+    const setMany = storage.setMany.bind(storage);
+    const spy = jest.spyOn(storage, 'setMany').mockImplementation(async entries => {
+      await setMany(entries);
+      return spy.mock.calls.length === writeCount ? new Promise(() => undefined) : undefined;
+    });
+    driver.recorder.discard();
+    await jest.advanceTimersByTimeAsync(0);
+
+    driver.endProcess();
+    await driver.launchApp();
+
+    expect(getTrekStore(driver.runtime).getState().trek).toBeNull();
+    expect([...storage.values.keys()].join()).not.toContain('trackChunks');
   });
 
   it('does not offer again a trek that reached the library', async () => {

@@ -1,5 +1,5 @@
 import { i18n } from '../../../i18n';
-import type { Formatter } from '../../../shared/utils/formatter';
+import { type Formatter, joinQuantity } from '../../../shared/utils/formatter';
 import { hasLines, type TrackSummary } from '../library/trackSummary';
 
 function joinParts(parts: (string | false)[]): string {
@@ -13,6 +13,14 @@ export function describeOrigin(track: TrackSummary, { formatDate }: Formatter): 
       ? hasLines(track) && i18n.t('tracks.noTimestamps')
       : formatDate(track.startMillis);
   return joinParts([i18n.t(`tracks.source.${track.source}`), date]);
+}
+
+/** Such as "4.98 km · GPX · Sun 6 Sep". */
+export function describeLengthAndOrigin(track: TrackSummary, formatter: Formatter): string {
+  return joinParts([
+    hasLines(track) && joinQuantity(formatter.formatDistance(track.distanceM)),
+    describeOrigin(track, formatter),
+  ]);
 }
 
 /** Such as "GPX · Sun 6 Sep, 09:10 · 2 segments · 2 waypoints". */

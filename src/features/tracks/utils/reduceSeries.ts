@@ -14,13 +14,17 @@ export function reduceSeries(
   const points: ChartPoint[] = [];
   for (let start = 0, end = 0; start < xs.length; start = end) {
     const endX = (xs[start] ?? 0) + bucketWidth;
-    let low = { index: start, y: Infinity };
-    let high = { index: start, y: -Infinity };
+    const low = { index: start, y: Infinity };
+    const high = { index: start, y: -Infinity };
     for (; end < xs.length && (xs[end] ?? 0) <= endX; end += 1) {
       const y = ys[end] ?? null;
-      if (y !== null) {
-        low = y < low.y ? { index: end, y } : low;
-        high = y > high.y ? { index: end, y } : high;
+      if (y !== null && y < low.y) {
+        low.index = end;
+        low.y = y;
+      }
+      if (y !== null && y > high.y) {
+        high.index = end;
+        high.y = y;
       }
     }
     for (const index of new Set([

@@ -10,12 +10,17 @@ const MAX_DRAWN_POINT_COUNT = 10_000;
 /** Each line is a native view on the street map. */
 const MAX_DRAWN_LINE_COUNT = 500;
 const MAX_TOLERANCE_M = 10_000;
+/** A long track starts at a coarser tolerance, because a first pass at the finest one would keep too many points. */
+const POINTS_PER_TOLERANCE_M = 50_000;
 
 export const MIN_TOLERANCE_M = 1;
 
 type PlanePoint = { x: number; y: number; position: LatLon };
 
-/** Douglas-Peucker: no dropped point lies further than `toleranceM` from the result. For short lines only. */
+/**
+ * Drops points within `toleranceM` of the one before, then runs Douglas-Peucker, so no dropped point lies further than
+ * twice `toleranceM` from the result. For short lines only.
+ */
 export function simplifyLine(line: LatLon[], toleranceM: number): LatLon[] {
   const [origin = { lat: 0, lon: 0 }] = line;
   const metersPerLonDeg = METERS_PER_DEG * Math.cos(toRadians(origin.lat));
@@ -25,7 +30,11 @@ export function simplifyLine(line: LatLon[], toleranceM: number): LatLon[] {
     position,
   }));
   // The library returns a subset of the objects that it was given.
-  return (simplify(planePoints, toleranceM, true) as PlanePoint[]).map(point => point.position);
+  return (simplify(planePoints, toleranceM) as PlanePoint[]).map(point => point.position);
+}
+
+export function countPoints(lines: LatLon[][]): number {
+  return lines.reduce((count, line) => count + line.length, 0);
 }
 
 async function simplifyInSlices(
@@ -53,11 +62,12 @@ export async function simplifyForMap(
       .sort((first, second) => second.length - first.length)
       .slice(0, MAX_DRAWN_LINE_COUNT);
   }
-  for (let toleranceM = MIN_TOLERANCE_M; toleranceM < MAX_TOLERANCE_M; toleranceM *= 3) {
+  const firstToleranceM = Math.max(MIN_TOLERANCE_M, countPoints(result) / POINTS_PER_TOLERANCE_M);
+  for (let toleranceM = firstToleranceM; toleranceM < MAX_TOLERANCE_M; toleranceM *= 3) {
     for (const [index, line] of result.entries()) {
       result[index] = await simplifyInSlices(line, toleranceM, yieldIfDue);
     }
-    if (result.reduce((count, line) => count + line.length, 0) <= MAX_DRAWN_POINT_COUNT) {
+    if (countPoints(result) <= MAX_DRAWN_POINT_COUNT) {
       break;
     }
   }

@@ -20,21 +20,19 @@ export type TrackProfile = {
   maxSpeedMs: number | null;
 };
 
-type TimedDistance = { timeMillis: number; distanceM: number };
-
 /** Returns a function that takes each point of a segment and gives the speed over the window that ends there. */
-function createSpeedEstimator(): (sample: TimedDistance) => number | null {
-  const samples: TimedDistance[] = [];
+function createSpeedEstimator(): (timeMillis: number, distanceM: number) => number | null {
+  const timesMillis: number[] = [];
+  const distancesM: number[] = [];
   let startIndex = 0;
-  return sample => {
-    samples.push(sample);
-    const windowStartMillis = sample.timeMillis - MIN_SPEED_WINDOW_MILLIS;
-    while ((samples[startIndex + 1] ?? sample).timeMillis <= windowStartMillis) {
+  return (timeMillis, distanceM) => {
+    timesMillis.push(timeMillis);
+    distancesM.push(distanceM);
+    while ((timesMillis[startIndex + 1] ?? timeMillis) <= timeMillis - MIN_SPEED_WINDOW_MILLIS) {
       startIndex += 1;
     }
-    const start = samples[startIndex] ?? sample;
-    const elapsedS = (sample.timeMillis - start.timeMillis) / 1000;
-    return elapsedS > 0 ? (sample.distanceM - start.distanceM) / elapsedS : null;
+    const elapsedS = (timeMillis - (timesMillis[startIndex] ?? timeMillis)) / 1000;
+    return elapsedS > 0 ? (distanceM - (distancesM[startIndex] ?? distanceM)) / elapsedS : null;
   };
 }
 
@@ -59,7 +57,7 @@ export async function buildProfile(
       estimateSpeedMs = createSpeedEstimator();
     }
     const timeMillis = getValidTimeMillis(point);
-    const estimatedMs = timeMillis === null ? null : estimateSpeedMs({ timeMillis, distanceM });
+    const estimatedMs = timeMillis === null ? null : estimateSpeedMs(timeMillis, distanceM);
     points.push(point);
     distancesM.push(distanceM);
     elevationsM.push(point.ele);
