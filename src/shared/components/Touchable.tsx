@@ -2,7 +2,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '../constants/theme';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 const pressedStyle = { opacity: PRESSED_OPACITY };
 const disabledStyle = { opacity: DISABLED_OPACITY };

@@ -7,7 +7,7 @@ import type { NamedPosition } from '../../../shared/types/geo';
 import { getPlaceAddress, type Place } from '../../../store/placesStore';
 import type { Destination } from '../store';
 
-export type SelectionDetails = {
+type SelectionDetails = {
   title: string;
   subtitle: string | null;
   attribution: string | null;
