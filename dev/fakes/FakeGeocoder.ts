@@ -7,7 +7,7 @@ import type {
   ReverseGeocodeResponse,
 } from '../../src/shared/services/geocoder';
 import { computeDistanceM } from '../../src/shared/utils/geodesy';
-import { matchesQuery } from '../../src/shared/utils/text';
+import { createQueryMatcher } from '../../src/shared/utils/text';
 
 const MAX_ADDRESS_DISTANCE_M = 1000;
 
@@ -66,8 +66,9 @@ export class FakeGeocoder implements Geocoder {
 
   search(text: string, options: GeocodeOptions = {}): Promise<GeocodeResponse> {
     this.searches.push({ text, ...options });
+    const matchesQuery = createQueryMatcher(text);
     return this.respond(entries =>
-      entries.filter(({ name, address }) => matchesQuery(`${name} ${address}`, text)),
+      entries.filter(({ name, address }) => matchesQuery(`${name} ${address}`)),
     );
   }
 

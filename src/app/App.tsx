@@ -1,12 +1,13 @@
 import type { InitialState } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import type { AppRuntime } from '../core/runtime/appRuntime';
 import { RuntimeContext } from '../core/runtime/RuntimeContext';
+import { i18n } from '../i18n';
 import { Button } from '../shared/components/Button';
 import { FullState } from '../shared/components/FullState';
 import { Screen } from '../shared/components/Screen';
@@ -37,17 +38,19 @@ export function App({ runtime, initialNavigationState }: Props) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
-      <RuntimeContext value={runtime}>
-        <QueryClientProvider client={runtime.queryClient}>
-          {status === 'storageFailed' && <StorageFailedScreen onRetry={runtime.retryStart} />}
-          {status === 'ready' && (
-            <ErrorBoundary>
-              <AppNavigator initialState={initialNavigationState} />
-              <ToastHost />
-            </ErrorBoundary>
-          )}
-        </QueryClientProvider>
-      </RuntimeContext>
+      <I18nextProvider i18n={i18n}>
+        <RuntimeContext value={runtime}>
+          <QueryClientProvider client={runtime.queryClient}>
+            {status === 'storageFailed' && <StorageFailedScreen onRetry={runtime.retryStart} />}
+            {status === 'ready' && (
+              <ErrorBoundary>
+                <AppNavigator initialState={initialNavigationState} />
+                <ToastHost />
+              </ErrorBoundary>
+            )}
+          </QueryClientProvider>
+        </RuntimeContext>
+      </I18nextProvider>
     </GestureHandlerRootView>
   );
 }

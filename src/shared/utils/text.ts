@@ -6,10 +6,11 @@ export function foldText(text: string): string {
     .toLowerCase();
 }
 
-/** True when `text` contains every word of `query`, in any order. */
-export function matchesQuery(text: string, query: string): boolean {
-  const foldedText = foldText(text);
-  return foldText(query)
-    .split(/[\s,]+/)
-    .every(word => foldedText.includes(word));
+/** Returns a predicate that is true for a text that contains every word of `query`, in any order. */
+export function createQueryMatcher(query: string): (text: string) => boolean {
+  const words = foldText(query).split(/[\s,]+/);
+  return text => {
+    const foldedText = foldText(text);
+    return words.every(word => foldedText.includes(word));
+  };
 }

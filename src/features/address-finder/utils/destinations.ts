@@ -1,6 +1,6 @@
 import type { GeocodeResponse } from '../../../shared/services/geocoder';
 import type { LatLon } from '../../../shared/types/geo';
-import { matchesQuery } from '../../../shared/utils/text';
+import { createQueryMatcher } from '../../../shared/utils/text';
 import { getPlaceAddress, type Place } from '../../../store/placesStore';
 import type { Destination } from '../store';
 
@@ -23,9 +23,8 @@ export function listResultDestinations(response: GeocodeResponse | null): Destin
 }
 
 export function filterDestinations(destinations: Destination[], text: string): Destination[] {
-  return destinations.filter(({ name, address }) =>
-    matchesQuery(`${name ?? ''} ${address ?? ''}`, text),
-  );
+  const matchesQuery = createQueryMatcher(text);
+  return destinations.filter(({ name, address }) => matchesQuery(`${name ?? ''} ${address ?? ''}`));
 }
 
 export function getDestinationKey({ kind, lat, lon, name }: Destination): string {

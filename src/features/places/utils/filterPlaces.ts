@@ -1,10 +1,9 @@
-import { matchesQuery } from '../../../shared/utils/text';
+import { createQueryMatcher } from '../../../shared/utils/text';
 import type { Place } from '../../../store/placesStore';
 
 export function filterPlaces(places: Place[], query: string): Place[] {
+  const matchesQuery = createQueryMatcher(query);
   return query === ''
     ? places
-    : places.filter(({ name, address, note }) =>
-        matchesQuery(`${name} ${address ?? ''} ${note}`, query),
-      );
+    : places.filter(({ name, address, note }) => matchesQuery(`${name} ${address ?? ''} ${note}`));
 }
