@@ -23,12 +23,13 @@ const DEVELOPMENT_VALUES: Environment = {
 };
 
 /** The environment of Django and Celery. The shell's own variables override the defaults. */
-export function createServerEnvironment(upstreams: FakeUpstream[]): Environment {
+export function createServerEnvironment(
+  upstreams: FakeUpstream[],
+  upstreamsUrl = `http://127.0.0.1:${PORTS.UPSTREAMS_PORT}`,
+): Environment {
   const layers: Environment[] = [
     DEVELOPMENT_VALUES,
-    ...upstreams.map(upstream =>
-      upstream.getEnvironment(`http://127.0.0.1:${PORTS.UPSTREAMS_PORT}/${upstream.name}`),
-    ),
+    ...upstreams.map(upstream => upstream.getEnvironment(`${upstreamsUrl}/${upstream.name}`)),
     process.env,
   ];
   const throttleRates = layers.flatMap(layer => layer.THROTTLE_RATES || []).join(',');
