@@ -9,6 +9,8 @@ ExceptionInfo = (
 
 # Django, Daphne and Celery quote request paths and exception values in their own messages.
 REDACTIONS = [
+    # Celery appends the arguments of a task message that it cannot handle.
+    (re.compile(r"(contents of the message|message body|body:).*", re.DOTALL), "[task message]"),
     (re.compile(r"\?\S+"), "?[query]"),
     (re.compile(r"(/devices/)(?!<)[^/\n]+"), r"\1[code]"),
     (re.compile(r"(/tiles/)(?!<)\S+"), r"\1[tile]"),

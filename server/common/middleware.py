@@ -28,6 +28,17 @@ def log_requests(get_response: Handler) -> Handler:
     return handle_request
 
 
+def forbid_caching(get_response: Handler) -> Handler:
+    """URLs and bodies hold private data, so a response is `no-store` unless its view differs."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        response.setdefault("Cache-Control", "no-store")
+        return response
+
+    return handle_request
+
+
 def limit_body_size(get_response: Handler) -> Handler:
     """DRF reads the body as a stream, which bypasses Django's DATA_UPLOAD_MAX_MEMORY_SIZE check."""
 

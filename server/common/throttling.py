@@ -1,6 +1,5 @@
 """Fixed-window rate limits, counted in the cache. `settings.THROTTLE_RATES` holds the rates."""
 
-import hashlib
 import ipaddress
 import math
 import time
@@ -10,6 +9,8 @@ from typing import TYPE_CHECKING, Any
 from django.conf import settings
 from django.core.cache import cache
 from django.core.exceptions import ImproperlyConfigured
+from django.utils.crypto import salted_hmac
+from rest_framework.exceptions import Throttled
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
@@ -36,21 +37,31 @@ class RateLimit:
 
     def __init__(self, scope: str, subject: str) -> None:
         self._max_count, self._period_seconds = parse_rate(settings.THROTTLE_RATES[scope])
-        self._window_key = f"rate:{scope}:{hashlib.sha256(subject.encode()).hexdigest()}"
+        self._window_key = f"rate:{scope}:{_hash_text(subject)}"
 
-    def consume(self) -> int | None:
-        """Count one use. Return the seconds to wait if it exceeds the limit, otherwise None."""
+    def consume(self) -> None:
+        """Count one use, and raise `Throttled` if it exceeds the limit."""
         new_window_end = time.time() + self._period_seconds
         window_end = cache.get_or_set(self._window_key, new_window_end, self._period_seconds)
         count = increment_counter(f"{self._window_key}:{window_end}", self._period_seconds + 1)
-        return _get_seconds_until(window_end or new_window_end) if count > self._max_count else None
+        if count > self._max_count:
+            raise Throttled(_get_seconds_until(window_end or new_window_end))
 
-    def get_wait_seconds(self) -> int | None:
-        """Return the seconds to wait if the limit is used up, otherwise None. Counts nothing."""
+    def consume_once(self, value: str) -> None:
+        """Like `consume`, but the same `value` counts once per period."""
+        if cache.add(f"{self._window_key}:value:{_hash_text(value)}", True, self._period_seconds):
+            self.consume()
+
+    def check_remaining(self) -> None:
+        """Raise `Throttled` if the limit is used up. Counts nothing."""
         window_end = cache.get(self._window_key)
-        if window_end is None or cache.get(f"{self._window_key}:{window_end}", 0) < self._max_count:
-            return None
-        return _get_seconds_until(window_end)
+        if window_end and cache.get(f"{self._window_key}:{window_end}", 0) >= self._max_count:
+            raise Throttled(_get_seconds_until(window_end))
+
+
+def _hash_text(text: str) -> str:
+    # An unkeyed hash of an IP address or a code can be reversed by trying them all.
+    return salted_hmac(__name__, text, algorithm="sha256").hexdigest()
 
 
 def _get_seconds_until(timestamp: float) -> int:
@@ -86,14 +97,9 @@ def _get_client_id(peer_address: str, forwarded_for: str) -> str:
 class ClientRateThrottle(BaseThrottle):
     """Limits each client to the rate of the view's `throttle_scope`, which every view must set."""
 
-    _wait_seconds: int | None = None
-
     def allow_request(self, request: Request, view: "APIView") -> bool:
         scope = getattr(view, "throttle_scope", None)
         if scope is None:
             raise ImproperlyConfigured(f"{type(view).__name__} must set throttle_scope")
-        self._wait_seconds = RateLimit(scope, get_request_client_id(request)).consume()
-        return self._wait_seconds is None
-
-    def wait(self) -> int | None:
-        return self._wait_seconds
+        RateLimit(scope, get_request_client_id(request)).consume()
+        return True

@@ -3,8 +3,9 @@ from typing import Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from django.db import Error as DatabaseError
 from redis.exceptions import RedisError
-from rest_framework.exceptions import APIException, Throttled
+from rest_framework.exceptions import APIException
 
 from common.throttling import RateLimit, get_websocket_client_id
 from devices.models import Device
@@ -18,8 +19,7 @@ TRY_AGAIN_CLOSE_CODE = 4503
 
 
 def authorize_stream(code_text: str, client_id: str) -> Device:
-    if wait_seconds := RateLimit("devices", client_id).consume():
-        raise Throttled(wait_seconds)
+    RateLimit("devices", client_id).consume()
     return find_device(code_text, client_id)
 
 
@@ -29,7 +29,7 @@ class FixStreamConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
             await super().__call__(scope, receive, send)
-        except RedisError as error:
+        except (RedisError, DatabaseError) as error:
             logger.warning("A fix stream failed with %s", type(error).__name__)
             await self.close(TRY_AGAIN_CLOSE_CODE)
 

@@ -1,6 +1,6 @@
 """Issues codes, and resolves them for every route that takes one."""
 
-from rest_framework.exceptions import NotFound, Throttled
+from rest_framework.exceptions import NotFound
 
 from common.throttling import RateLimit
 from devices.codes import generate_code, parse_code
@@ -22,14 +22,16 @@ def register_device() -> Device:
 def find_device(code_text: str, client_id: str) -> Device:
     """Return the device, or raise `UnknownCodeError` and count the failure against the client.
 
-    A client over the limit is refused for valid codes too: otherwise it could keep guessing.
+    A client over the limit gets `Throttled` for valid codes too: otherwise it could keep guessing.
     """
     failed_lookup_limit = RateLimit("device_failed_lookup", client_id)
-    if wait_seconds := failed_lookup_limit.get_wait_seconds():
-        raise Throttled(wait_seconds)
+    failed_lookup_limit.check_remaining()
     code = parse_code(code_text)
     device = Device.objects.filter(code=code).first() if code else None
     if device is None:
-        wait_seconds = failed_lookup_limit.consume()
-        raise Throttled(wait_seconds) if wait_seconds else UnknownCodeError()
+        # Repeating a guess reveals nothing, and an app with an erased code does repeat it.
+        failed_lookup_limit.consume_once(code or "")
+        raise UnknownCodeError
+    # Simultaneous guesses all pass the first check, before any of them is counted.
+    failed_lookup_limit.check_remaining()
     return device

@@ -1,3 +1,5 @@
+from datetime import UTC
+
 from rest_framework import serializers
 
 from common.serializers import (
@@ -19,12 +21,14 @@ class DeviceFixSerializer(CamelCaseSerializer):
     lon = LongitudeField()
     acc_m = FiniteFloatField(min_value=0)
     battery_pct = serializers.IntegerField(min_value=0, max_value=100, allow_null=True)
-    time = serializers.DateTimeField(source="recorded_at")
+    # Without a zone, the field looks up the current one for every fix, which is slow under ASGI.
+    time = serializers.DateTimeField(source="recorded_at", default_timezone=UTC)
 
 
 class UploadedFixSerializer(DeviceFixSerializer):
     time = serializers.DateTimeField(
         source="reported_at",
+        default_timezone=UTC,
         help_text="Identifies the fix. A time in the future is listed as the time of its upload.",
     )
 

@@ -21,8 +21,9 @@ def get_group_name(device: Device) -> str:
 
 
 def publish_fixes(device: Device, fixes: list[Fix]) -> None:
-    serialized_fixes = DeviceFixSerializer(fixes, many=True).data
-    _publish_event(device, {"type": "send_fixes", "fixes": serialized_fixes})
+    if fixes:
+        serialized_fixes = DeviceFixSerializer(fixes, many=True).data
+        _publish_event(device, {"type": "send_fixes", "fixes": serialized_fixes})
 
 
 def publish_deletion(device: Device) -> None:

@@ -1,11 +1,22 @@
+import logging
 from datetime import timedelta
+from typing import Any
 
-from celery import shared_task
+from celery import Task, shared_task
 from django.core.mail import send_mail
+from django.db import OperationalError as DatabaseOutageError
 from django.utils import timezone
+from kombu.exceptions import OperationalError as BrokerOutageError
 
 from devices.codes import format_code
+from devices.log import store_fixes
 from devices.models import Device, Fix
+from devices.stream import publish_fixes
+
+logger = logging.getLogger(__name__)
+
+# Celery logs `argsrepr` in place of the arguments, and discards a task after `expires` seconds.
+PRIVATE_TASK_OPTIONS: dict[str, Any] = {"argsrepr": "(redacted)", "expires": 3_600, "retry": False}
 
 FIX_RETENTION = timedelta(days=90)
 
@@ -26,12 +37,30 @@ been kept.
 """
 
 
+def queue_private_task(task: "Task[Any, None]", *arguments: Any) -> bool:
+    """Queue `task` without logging its `arguments`. Return False while Redis is down."""
+    try:
+        task.apply_async(arguments, **PRIVATE_TASK_OPTIONS)
+    except BrokerOutageError:
+        logger.warning("The task queue refused %s", task.name)
+        return False
+    return True
+
+
 # smtplib's errors are subclasses of OSError.
-@shared_task(autoretry_for=(OSError,), max_retries=4, retry_backoff=30)
+@shared_task(autoretry_for=(OSError, DatabaseOutageError), max_retries=4, retry_backoff=30)
 def send_code_mail(device_id: int, address: str) -> None:
     device = Device.objects.filter(pk=device_id).first()
     if device:
         send_mail(MAIL_SUBJECT, MAIL_TEXT.format(code=format_code(device.code)), None, [address])
+
+
+@shared_task(autoretry_for=(DatabaseOutageError,), max_retries=4, retry_backoff=30)
+def store_unconfirmed_fix(code: str, values: dict[str, Any]) -> None:
+    """Store a fix from a client that must not learn whether `code` exists."""
+    device = Device.objects.filter(code=code).first()
+    if device:
+        publish_fixes(device, store_fixes(device, [values]))
 
 
 @shared_task

@@ -1,15 +1,16 @@
-from typing import Any
+from operator import itemgetter
 
 from django.db.models import F, QuerySet
-from django.utils.cache import patch_cache_control
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.exceptions import Throttled
 from rest_framework.generics import GenericAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from common.serializers import describe_errors, parse_input
 from common.throttling import get_request_client_id
+from devices.codes import parse_code
 from devices.filters import FixFilter
 from devices.log import delete_device, store_fixes
 from devices.mail import queue_code_mail
@@ -22,6 +23,7 @@ from devices.serializers import (
     UploadedFixSerializer,
 )
 from devices.stream import publish_deletion, publish_fixes
+from devices.tasks import queue_private_task, store_unconfirmed_fix
 
 
 class BaseDeviceView(GenericAPIView[Fix]):
@@ -29,12 +31,6 @@ class BaseDeviceView(GenericAPIView[Fix]):
 
     def find_device(self) -> Device:
         return find_device(self.kwargs["code"], get_request_client_id(self.request))
-
-    def finalize_response(
-        self, request: Request, response: Response, *args: Any, **kwargs: Any
-    ) -> Response:
-        patch_cache_control(response, no_store=True)
-        return super().finalize_response(request, response, *args, **kwargs)
 
 
 class RegistrationView(BaseDeviceView):
@@ -94,11 +90,18 @@ class FixesView(BaseDeviceView):
     )
     def post(self, request: Request, code: str) -> Response:
         """Store up to 200 fixes, all or none. Repeating an upload changes nothing."""
-        device = self.find_device()
         batch = UploadedFixSerializer.many_init(data=request.data, max_length=MAX_FIX_COUNT)
+        try:
+            device = self.find_device()
+        except Throttled:
+            # The client may be a lost phone that shares its address with a guesser. A worker looks
+            # up the code, so neither the response nor its timing reveals whether it exists.
+            if (parsed_code := parse_code(code)) and batch.is_valid() and batch.validated_data:
+                latest_fix = max(batch.validated_data, key=itemgetter("reported_at"))
+                queue_private_task(store_unconfirmed_fix, parsed_code, latest_fix)
+            raise
         batch.is_valid(raise_exception=True)
-        if new_fixes := store_fixes(device, batch.validated_data):
-            publish_fixes(device, new_fixes)
+        publish_fixes(device, store_fixes(device, batch.validated_data))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -17,7 +17,7 @@ from geocoding.models import Town
 from geocoding.sources.base import Source
 from geocoding.sources.guard import SourceCall, call_source
 from geocoding.sources.registry import SOURCE_CLASSES, get_source_url, list_configured_sources
-from geocoding.types import Answer, Position, Precision, Result
+from geocoding.types import Answer, Position, Precision, Result, round_position
 from operations.upstreams import Upstream, UpstreamKind
 
 MAX_RESULT_COUNT = 8
@@ -35,7 +35,7 @@ TownLookup = Callable[[], list[Town]]
 
 def search_text(text: str, bias: Position | None, language: str) -> Answer:
     text = " ".join(text.split())
-    bias = bias and _round_position(bias, BIAS_DECIMAL_COUNT)
+    bias = bias and round_position(bias, BIAS_DECIMAL_COUNT)
     return _get_answer(
         f"search:{language}:{bias}:{text.lower()}",
         lambda source, timeout_seconds: source.search(text, bias, language, timeout_seconds),
@@ -44,7 +44,7 @@ def search_text(text: str, bias: Position | None, language: str) -> Answer:
 
 
 def reverse_geocode(position: Position, language: str) -> Answer:
-    position = _round_position(position, REVERSE_DECIMAL_COUNT)
+    position = round_position(position, REVERSE_DECIMAL_COUNT)
 
     def find_address(source: Source, timeout_seconds: float) -> list[Feature]:
         # The nearest object is often a shop. Its street address describes the position better.
@@ -117,7 +117,3 @@ def _convert_to_feature(town: Town) -> Feature:
         country=town.country_name,
         country_code=town.country_code,
     )
-
-
-def _round_position(position: Position, decimal_count: int) -> Position:
-    return Position(round(position.lat, decimal_count), round(position.lon, decimal_count))

@@ -8,6 +8,11 @@ class Position(NamedTuple):
     lon: float
 
 
+def round_position(position: Position, decimal_count: int) -> Position:
+    """Adding 0 turns -0 into 0, so that both share a cache key."""
+    return Position(*(round(degrees, decimal_count) + 0 for degrees in position))
+
+
 class Precision(StrEnum):
     ADDRESS = "address"
     TOWN = "town"

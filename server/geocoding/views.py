@@ -15,8 +15,6 @@ from geocoding.serializers import (
 from geocoding.types import Position
 
 ERROR_RESPONSES = describe_errors(400, 429, 451, 503)
-# The URLs hold search text and positions, which no shared cache may keep.
-RESPONSE_HEADERS = {"Cache-Control": "no-store"}
 
 
 class SearchView(APIView):
@@ -33,7 +31,7 @@ class SearchView(APIView):
         check_country_allowed(query.get("country_code"), settings.GEOCODING_BLOCKED_COUNTRIES)
         bias = Position(query["lat"], query["lon"]) if "lat" in query else None
         answer = search_text(query["text"], bias, query["lang"])
-        return Response(GeocodeResponseSerializer(answer).data, headers=RESPONSE_HEADERS)
+        return Response(GeocodeResponseSerializer(answer).data)
 
 
 class ReverseView(APIView):
@@ -49,4 +47,4 @@ class ReverseView(APIView):
         query = parse_input(PositionQuerySerializer, request.query_params)
         check_country_allowed(query.get("country_code"), settings.GEOCODING_BLOCKED_COUNTRIES)
         answer = reverse_geocode(Position(query["lat"], query["lon"]), query["lang"])
-        return Response(ReverseGeocodeResponseSerializer(answer).data, headers=RESPONSE_HEADERS)
+        return Response(ReverseGeocodeResponseSerializer(answer).data)

@@ -1,7 +1,5 @@
 from django.contrib.auth import authenticate
 from django.db import connection
-from django.utils.decorators import method_decorator
-from django.views.decorators.cache import never_cache
 from drf_spectacular.utils import extend_schema
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.permissions import IsAdminUser
@@ -34,7 +32,6 @@ class HealthView(APIView):
         return Response({"status": "ok"})
 
 
-@method_decorator(never_cache, name="dispatch")
 class TokenView(APIView):
     throttle_scope = "login"
 
@@ -55,7 +52,6 @@ class TokenView(APIView):
         return JWTAuthentication().authenticate_header(request)
 
 
-@method_decorator(never_cache, name="dispatch")
 class UpstreamListView(APIView):
     authentication_classes = [JWTAuthentication]
     permission_classes = [IsAdminUser]

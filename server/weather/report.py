@@ -36,11 +36,6 @@ class LocalReport:
     alert_status: AlertStatus
 
 
-def round_position(lat: float, lon: float) -> Position:
-    """Round to 0.01°, about 1 km. Adding 0 turns -0 into 0, so that both share a cache key."""
-    return Position(round(lat, 2) + 0, round(lon, 2) + 0)
-
-
 def build_weather_report(
     position: Position, language: str, country_code: str | None
 ) -> dict[str, Any]:

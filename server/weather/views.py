@@ -13,9 +13,9 @@ from rest_framework.views import APIView
 from common.countries import check_country_allowed
 from common.errors import ServiceUnavailableError
 from common.serializers import PositionQuerySerializer, describe_errors, parse_input
-from geocoding.types import Position
+from geocoding.types import Position, round_position
 from weather.forecast.open_meteo import FORECAST_ATTRIBUTION, FORECAST_GRID
-from weather.report import build_weather_report, get_local_report, round_position
+from weather.report import build_weather_report, get_local_report
 from weather.serializers import (
     AlertReportSerializer,
     LayersQuerySerializer,
@@ -31,7 +31,7 @@ from weather.tiles.storage import (
     list_served_hour_timestamps,
 )
 
-NO_STORE_HEADERS = {"Cache-Control": "no-store"}
+POSITION_DECIMAL_COUNT = 2  # About 1 km.
 FINAL_TILE_HEADERS = {"Cache-Control": "public, max-age=7200, immutable"}
 
 
@@ -39,7 +39,8 @@ def parse_position_query(request: Request) -> tuple[Position, str, str | None]:
     """Return the rounded position, the language and the country, or raise for 400 or 451."""
     query = parse_input(PositionQuerySerializer, request.query_params)
     check_country_allowed(query.get("country_code"), settings.WEATHER_BLOCKED_COUNTRIES)
-    return round_position(query["lat"], query["lon"]), query["lang"], query.get("country_code")
+    position = round_position(Position(query["lat"], query["lon"]), POSITION_DECIMAL_COUNT)
+    return position, query["lang"], query.get("country_code")
 
 
 class WeatherView(APIView):
@@ -53,7 +54,7 @@ class WeatherView(APIView):
     def get(self, request: Request) -> Response:
         """Gives the forecast, the air quality and the alerts at a position."""
         report = build_weather_report(*parse_position_query(request))
-        return Response(WeatherSerializer(report).data, headers=NO_STORE_HEADERS)
+        return Response(WeatherSerializer(report).data)
 
 
 class AlertsView(APIView):
@@ -67,7 +68,7 @@ class AlertsView(APIView):
     def get(self, request: Request) -> Response:
         """Gives the current and upcoming alerts at a position, the most severe first."""
         report = get_local_report(*parse_position_query(request))
-        return Response(AlertReportSerializer(report).data, headers=NO_STORE_HEADERS)
+        return Response(AlertReportSerializer(report).data)
 
 
 class LayersView(APIView):
@@ -98,7 +99,7 @@ class LayersView(APIView):
                 for layer in LAYERS.values()
             ],
         }
-        return Response(WeatherLayersSerializer(body).data, headers=NO_STORE_HEADERS)
+        return Response(WeatherLayersSerializer(body).data)
 
 
 class TileView(APIView):
@@ -120,5 +121,5 @@ class TileView(APIView):
         if z > MAX_ZOOM or max(x, y) >= 2**z:
             raise NotFound(f"z must be at most {MAX_ZOOM}, and x and y must be below 2^z.")
         tile = get_tile(Tile(LAYERS[layer], hour, z, x, y))
-        headers = FINAL_TILE_HEADERS if tile.is_final else NO_STORE_HEADERS
+        headers = FINAL_TILE_HEADERS if tile.is_final else None
         return HttpResponse(tile.png, content_type="image/png", headers=headers)

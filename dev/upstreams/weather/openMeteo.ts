@@ -106,6 +106,7 @@ export const forecastUpstream: FakeUpstream = {
     FORECAST_URL: baseUrl,
     FORECAST_CACHE_SECONDS: '60',
     TILE_POINTS_PER_MINUTE: '1000000',
+    TILE_POINTS_PER_HOUR: '10000000',
     TILE_POINTS_PER_DAY: '100000000',
     THROTTLE_RATES: 'weather=6000/min,weather_tiles=60000/min',
   }),

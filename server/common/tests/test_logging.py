@@ -35,6 +35,7 @@ def test_traceback_names_exception_type_without_its_message(api_client, log):
         ("uri=/geocode/reverse?lat=60.17&lon=24.94 end", "uri=/geocode/reverse?[query] end"),
         ("Error: /devices/K7QM 4XTD/fixes", "Error: /devices/[code]/fixes"),
         ("Error: /weather/tiles/rain/9/291/148.png", "Error: /weather/tiles/[tile]"),
+        ("The full contents of the message body was:\n['K7QM4XTD']", "The full [task message]"),
         ("Refused <owner@example.com>", "Refused <[address]>"),
         (
             "Task raised unexpected: KeyError('K7QM4XTD')",

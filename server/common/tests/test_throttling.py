@@ -3,6 +3,7 @@ import time
 import pytest
 from django.core.exceptions import ImproperlyConfigured
 from django.urls import URLResolver, get_resolver
+from rest_framework.exceptions import Throttled
 
 from common.throttling import RateLimit, get_websocket_client_id, parse_rate
 
@@ -72,13 +73,15 @@ def test_limit_resets_after_period(list_statuses, redis_outage, monkeypatch):
     assert list_statuses({}) == [400]
 
 
-def test_reading_wait_time_does_not_use_up_limit(set_throttle_rate):
+def test_checking_remaining_uses_does_not_use_up_limit(set_throttle_rate):
     set_throttle_rate("lookup", "1/min")
     limit = RateLimit("lookup", "client")
 
-    limit.get_wait_seconds()
+    limit.check_remaining()
 
-    assert limit.consume() is None
+    limit.consume()
+    with pytest.raises(Throttled):
+        limit.check_remaining()
 
 
 def test_websocket_client_is_identified_behind_trusted_proxy(settings):

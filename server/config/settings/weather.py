@@ -21,10 +21,11 @@ ALERT_LINK_HOSTS: list[str] = env.list("ALERT_LINK_HOSTS", default=[])
 ALERT_POLL_SECONDS: int = env.int("ALERT_POLL_SECONDS", default=120)
 ALERT_CACHE_SECONDS: int = env.int("ALERT_CACHE_SECONDS", default=30)
 
-# Each grid point counts as one upstream call, and a phone's first view of an area takes up to 900.
-# Keep both limits below the upstream's quota, so that the forecast has the rest.
-TILE_POINTS_PER_MINUTE: int = env.int("TILE_POINTS_PER_MINUTE", default=1_500)
-TILE_POINTS_PER_DAY: int = env.int("TILE_POINTS_PER_DAY", default=4_000)
+# Each grid point counts as one upstream call. Open-Meteo's free API allows 600 a minute, 5,000 an
+# hour and 10,000 a day, and the forecast needs what the tiles leave.
+TILE_POINTS_PER_MINUTE: int = env.int("TILE_POINTS_PER_MINUTE", default=450)
+TILE_POINTS_PER_HOUR: int = env.int("TILE_POINTS_PER_HOUR", default=3_000)
+TILE_POINTS_PER_DAY: int = env.int("TILE_POINTS_PER_DAY", default=6_000)
 
 if _tile_bucket := env.str("TILE_BUCKET", default=""):
     # boto3 reads the credentials, the region and AWS_ENDPOINT_URL from the environment.

@@ -35,9 +35,17 @@ def test_unknown_code_returns_404(send_request, code):
 def test_failed_lookups_lock_the_client_out_of_valid_codes(send_request, set_throttle_rate):
     set_throttle_rate("device_failed_lookup", "2/hour")
 
-    statuses = [send_request(code).status_code for code in (UNKNOWN_CODE, UNKNOWN_CODE, CODE)]
+    statuses = [send_request(code).status_code for code in (UNKNOWN_CODE, "YYYYYYYY", CODE)]
 
     assert statuses == [404, 404, 429]
+
+
+def test_repeated_unknown_code_counts_once(api_client, set_throttle_rate):
+    set_throttle_rate("device_failed_lookup", "2/hour")
+    for _ in range(3):
+        api_client.get(f"/devices/{UNKNOWN_CODE}/fixes")
+
+    assert api_client.get(f"/devices/{CODE}/fixes").status_code == 200
 
 
 def test_successful_lookups_do_not_count_as_failures(api_client, set_throttle_rate):

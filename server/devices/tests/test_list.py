@@ -38,3 +38,14 @@ def test_code_is_accepted_as_people_type_it(code_text):
     upload_fixes([build_fix()], "A0B1C1D2")
 
     assert list_fixes(code_text) == [build_fix()]
+
+
+@pytest.mark.parametrize("time", ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"])
+def test_recorded_after_beyond_the_calendar_returns_400(api_client, time):
+    assert api_client.get(f"/devices/{CODE}/fixes", {"recordedAfter": time}).status_code == 400
+
+
+def test_recorded_after_accepts_an_offset_that_postgresql_does_not():
+    upload_fixes([build_fix()])
+
+    assert list_fixes(recordedAfter="2024-01-01T00:00:00+23:00") == [build_fix()]

@@ -1,8 +1,10 @@
+from unittest.mock import Mock
+
 import pytest
 from asgiref.sync import sync_to_async
 from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
-from django.db import connections
+from django.db import OperationalError, connections
 
 from config.asgi import application
 from devices.models import Device
@@ -102,6 +104,12 @@ async def test_handshakes_are_throttled(open_stream, set_throttle_rate):
     set_throttle_rate("devices", "1/min")
 
     assert await open_stream() is not None
+    assert await open_stream() is None
+
+
+async def test_stream_is_refused_while_the_database_is_down(open_stream, monkeypatch):
+    monkeypatch.setattr("devices.consumers.find_device", Mock(side_effect=OperationalError))
+
     assert await open_stream() is None
 
 

@@ -10,6 +10,7 @@ from django.db.models.functions import Cast, Ln
 
 from geocoding.distance import build_distance_km_expression
 from geocoding.gazetteer.lookups import IsAnyOf
+from geocoding.gazetteer.summits import SUMMIT_NAMES
 from geocoding.gazetteer.typos import list_corrections
 from geocoding.models import Qualifier, Town, TownName
 from geocoding.text import normalize_text
@@ -104,7 +105,7 @@ class _Search:
         self, names: QuerySet[TownName], text: str, earlier_matches: list[Match]
     ) -> list[Match]:
         corrections = list_corrections(text)
-        if not corrections or NON_TOWN_PATTERN.search(text):
+        if not corrections or NON_TOWN_PATTERN.search(text) or text in SUMMIT_NAMES:
             return []
         exact_populations = [match.population for match in earlier_matches if match.is_exact]
         min_population = max(exact_populations, default=0) // TYPO_POPULATION_RATIO

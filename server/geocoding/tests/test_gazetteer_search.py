@@ -130,6 +130,11 @@ def test_does_not_match_mountain(text):
     assert find_towns(text) == []
 
 
+@pytest.mark.parametrize("text", ["Everest", "Everest, USA", "everest washington"])
+def test_does_not_take_summit_for_typo_of_town(text):
+    assert find_towns(text) == []
+
+
 def test_finds_town_named_after_mountain():
     assert find_towns("Mt Evelyn") == ["Mount Evelyn AU"]
 

@@ -27,13 +27,18 @@ URL = "/weather?lat=60.17&lon=24.95"
 @pytest.fixture
 def answer_never():
     is_test_finished = threading.Event()
+    waiting_threads = []
 
     def answer(request):
+        waiting_threads.append(threading.current_thread())
         is_test_finished.wait()
         raise httpx.ReadTimeout("No answer")
 
     yield answer
     is_test_finished.set()
+    # A thread that outlived this test would cache its failure under the next test's keys.
+    for thread in waiting_threads:
+        thread.join()
 
 
 def test_returns_the_current_conditions(api_client):

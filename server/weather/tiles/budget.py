@@ -9,7 +9,11 @@ from operations.upstreams import record_failure
 from weather.forecast.open_meteo import FORECAST_GRID
 from weather.http import UpstreamError
 
-PERIOD_SECONDS_BY_SETTING = {"TILE_POINTS_PER_MINUTE": 60, "TILE_POINTS_PER_DAY": 24 * 60 * 60}
+PERIOD_SECONDS_BY_SETTING = {
+    "TILE_POINTS_PER_MINUTE": 60,
+    "TILE_POINTS_PER_HOUR": 60 * 60,
+    "TILE_POINTS_PER_DAY": 24 * 60 * 60,
+}
 
 
 def spend_budget(point_count: int) -> None:

@@ -16,11 +16,12 @@ from weather.tiles.budget import spend_budget
 from weather.tiles.layers import LAYERS, Layer
 
 HOUR_SECONDS = 3_600
-# One upstream call gives a point's values for this many hours.
-BLOCK_HOUR_COUNT = 3
+# One upstream call gives a point's values for this many hours, the cycle of a global model.
+BLOCK_HOUR_COUNT = 6
 BLOCK_SIZE = 4
-# Indexed by zoom. Each step divides 360° into whole blocks.
-STEPS_DEG = (30, 30, 15, 10, 5, 2, 1, 0.5, 0.25)
+# Indexed by zoom. Each step divides 360° into whole blocks, and keeps a phone's view at about
+# 400 points, below the default TILE_POINTS_PER_MINUTE.
+STEPS_DEG = (30, 30, 22.5, 15, 7.5, 3.75, 2, 1, 0.5, 0.25)
 
 # The values of a block's points, row by row, by layer id and the timestamp of the hour.
 BlockValues = dict[tuple[str, int], list[float | None]]

@@ -1,3 +1,4 @@
+import gc
 import logging
 from typing import Any
 
@@ -45,6 +46,8 @@ def run_server(host: str, port: int, handles_signals: bool) -> None:
         websocket_max_frame_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         websocket_max_message_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
+    # Without this, each full collection pauses all requests to scan the loaded modules' objects.
+    gc.freeze()
     server.run()
     if not server.listening_addresses:
         raise CommandError(f"Cannot listen on {host}:{port}.")
