@@ -1,11 +1,13 @@
-import { type ReactElement, type RefObject, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type RefObject, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MapButton } from '../../shared/components/IconButton';
 import type { MapHandle } from '../../shared/services/map';
 import type { Fix } from '../../shared/types/geo';
 import { selectLocationStatus } from '../../store/locationStore';
+import { useLocation } from '../location/useLocation';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { useActiveEffect } from '../runtime/useActiveEffect';
 import { STREET_ZOOM } from './AppMap';
 
 type Following = {
@@ -15,7 +17,7 @@ type Following = {
   locateButton: ReactElement;
 };
 
-/** Keeps the map centred on the user's position until the user moves it. */
+/** Keeps the map centred on the user's position while the screen is active, until the user moves it. */
 export function useFollowPosition(
   map: RefObject<MapHandle | null>,
   { isInitiallyOn = true, zoom = STREET_ZOOM } = {},
@@ -26,23 +28,25 @@ export function useFollowPosition(
   const hasZoomed = useRef(false);
   // A fix can arrive between `stopFollowing` and the render that ends the subscription.
   const isStopped = useRef(!isInitiallyOn);
+  const canLocate = useLocation(state => state.permission === 'granted' && state.isLocationEnabled);
 
-  useEffect(() => {
-    if (!isFollowing) {
-      hasZoomed.current = false;
-      return undefined;
-    }
-    function moveToFix(fix: Fix | null): void {
-      if (fix && !isStopped.current) {
-        map.current?.moveTo({ lat: fix.lat, lon: fix.lon }, hasZoomed.current ? undefined : zoom);
-        hasZoomed.current = true;
+  useActiveEffect(
+    useCallback(() => {
+      if (!isFollowing) {
+        return undefined;
       }
-    }
-    moveToFix(stores.location.getState().fix);
-    return stores.location.subscribe(
-      (state, previous) => state.fix !== previous.fix && moveToFix(state.fix),
-    );
-  }, [isFollowing, map, stores, zoom]);
+      function moveToFix(fix: Fix | null): void {
+        if (fix && map.current && !isStopped.current) {
+          map.current.moveTo({ lat: fix.lat, lon: fix.lon }, hasZoomed.current ? undefined : zoom);
+          hasZoomed.current = true;
+        }
+      }
+      moveToFix(stores.location.getState().fix);
+      return stores.location.subscribe(
+        (state, previous) => state.fix !== previous.fix && moveToFix(state.fix),
+      );
+    }, [isFollowing, map, stores, zoom]),
+  );
 
   function handleLocate(): void {
     const state = stores.location.getState();
@@ -60,13 +64,14 @@ export function useFollowPosition(
   return {
     stopFollowing() {
       isStopped.current = true;
+      hasZoomed.current = false;
       setIsFollowing(false);
     },
     locateButton: (
       <MapButton
         icon="crosshairs-gps"
         label={t('common.map.locate')}
-        isActive={isFollowing}
+        isActive={isFollowing && canLocate}
         onPress={handleLocate}
       />
     ),

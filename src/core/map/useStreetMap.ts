@@ -6,7 +6,7 @@ import { useIsOnline, useServices } from '../runtime/RuntimeContext';
 /** How long the street map may take to draw its cached tiles while the phone is offline. */
 const OFFLINE_LOAD_TIMEOUT_MILLIS = 2000;
 
-/** Returns the street map, or null when the grid has to take its place. */
+/** Returns the street map, or null when the grid replaces it. */
 export function useStreetMap(layer: MapLayer): {
   StreetMap: MapView | null;
   handleStreetMapLoad(): void;

@@ -62,6 +62,33 @@ it('reports the position of a tap relative to the padded area', async () => {
   expect(onPress).toHaveBeenCalledWith(expectPosition(0, 0.1));
 });
 
+it('zooms at the end of a running fling, not at its start', async () => {
+  const { ref, getCamera } = await renderMap();
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('map-pan'), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.END, translationX: 0, velocityX: -1000, velocityY: 0 },
+    ]),
+  );
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  act(() => ref.current.zoomBy(1));
+  await finishAnimations();
+
+  expect(getCamera().center).toEqual(expectPosition(0, 0.2));
+});
+
+it('keeps its canvas mounted while the camera moves', async () => {
+  const { ref } = await renderMap();
+  const getCanvases = () => screen.getAllByTestId('map-canvas', { includeHiddenElements: true });
+  const [canvas] = getCanvases();
+
+  act(() => ref.current.moveTo({ lat: 0, lon: 0.5 }));
+  await act(() => jest.advanceTimersByTimeAsync(200));
+
+  expect(getCanvases().map(current => current === canvas)).toEqual([true]);
+});
+
 it('reports the position of a long press', async () => {
   const onLongPress = jest.fn();
   await renderMap({ onLongPress });
@@ -190,4 +217,14 @@ it('draws the tiles of an overlay', async () => {
     .map(tile => tile.props.source.uri);
 
   expect(urls).toContain('https://tiles.test/1/1/0.png');
+});
+
+it('stripes a tile that fails to load', async () => {
+  await renderMap({
+    tileOverlay: { urlTemplate: 'https://tiles.test/{z}/{x}/{y}.png', maxZoom: 1 },
+  });
+
+  fireEvent(screen.getAllByTestId('map-tile', { includeHiddenElements: true })[0], 'error');
+
+  expect(screen.getByTestId('missing-map-tile', { includeHiddenElements: true })).toBeOnTheScreen();
 });

@@ -60,7 +60,7 @@ export function GridMap({
 }: GridMapProps) {
   const rootRef = useRef<View>(null);
   const [frame, handleLayout] = useMapFrame(padding);
-  const [drawnCamera, camera] = useGridCamera(initialCamera, onCameraChange);
+  const { camera, drawnCamera, restingCamera } = useGridCamera(initialCamera, onCameraChange);
   const releaseFit = useMapHandle(ref, {
     ...camera,
     frame,
@@ -80,6 +80,8 @@ export function GridMap({
 
   const projection = { live: camera.live, center: frame.center };
   const scene = useMemo(() => createScene(drawnCamera, frame), [drawnCamera, frame]);
+  const restingScene = useMemo(() => createScene(restingCamera, frame), [restingCamera, frame]);
+  const layerProps = { projection, restingScene, scene };
   const baseLayer = useMemo(() => renderBaseLayer(scene), [renderBaseLayer, scene]);
   const labelLayer = useMemo(() => renderLabelLayer?.(scene), [renderLabelLayer, scene]);
 
@@ -96,11 +98,15 @@ export function GridMap({
           <GestureDetector gesture={gestures.touches}>
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
-          <SceneLayer projection={projection} scene={scene}>
-            {baseLayer}
-          </SceneLayer>
-          {tileOverlay && <TileLayer projection={projection} scene={scene} overlay={tileOverlay} />}
-          <SceneLayer projection={projection} scene={scene}>
+          {tileOverlay && (
+            <>
+              <SceneLayer {...layerProps}>{baseLayer}</SceneLayer>
+              <TileLayer projection={projection} scene={scene} overlay={tileOverlay} />
+            </>
+          )}
+          {/* Each canvas is a bitmap of about 28 MB on a phone, so the layers share one where they can. */}
+          <SceneLayer {...layerProps}>
+            {!tileOverlay && baseLayer}
             {labelLayer}
             <Shapes
               scene={scene}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
-import { colors, spacing } from '../constants/theme';
+import { applyOpacity, colors, radii, spacing } from '../constants/theme';
 import type { MapCamera } from '../services/map';
 import type { UnitSystem } from '../types/units';
 import { computeScale } from './geometry/scale';
@@ -18,15 +18,13 @@ export function ScaleBar({ camera, units = 'metric', inset }: Props) {
   return (
     <View
       aria-hidden
-      style={[styles.row, { left: inset.left + spacing.lg, bottom: inset.bottom + spacing.lg }]}
+      style={[
+        styles.row,
+        { left: inset.left + spacing.sm + 2, bottom: inset.bottom + spacing.md + 2 },
+      ]}
     >
       <View style={[styles.bar, { width }]} />
-      <AppText
-        variant="small"
-        allowFontScaling={false}
-        color={colors.textSecondary}
-        style={styles.label}
-      >
+      <AppText variant="small" allowFontScaling={false} color={colors.textSecondary}>
         {label}
       </AppText>
     </View>
@@ -39,6 +37,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    paddingHorizontal: 6,
+    borderRadius: radii.sm,
+    // Keeps the contrast over satellite imagery and weather overlays.
+    backgroundColor: applyOpacity(colors.background, 0.7),
     pointerEvents: 'none',
   },
   bar: {
@@ -48,5 +50,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 0,
     borderColor: colors.textSecondary,
   },
-  label: { textShadowColor: colors.background, textShadowRadius: 3 },
 });

@@ -89,7 +89,7 @@ export function panCamera(camera: WorldCamera, deltaX: number, deltaY: number): 
   });
 }
 
-/** Zooms while the content at `focus` stays in place. */
+/** Zooms while the content at `focus` stays fixed on screen. */
 export function zoomCamera(
   camera: WorldCamera,
   zoomDelta: number,

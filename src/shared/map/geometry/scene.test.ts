@@ -3,7 +3,7 @@ import { createFrame } from './camera';
 import { computeGraticule } from './graticule';
 import { projectPosition, toWorldCamera } from './mercator';
 import { createLineData, createRingData, projectCircle, projectLine } from './paths';
-import { createScene } from './scene';
+import { computeNestedTransform, createScene } from './scene';
 import { listTiles } from './tiles';
 
 const FRAME = createFrame({ width: 400, height: 800 }, { top: 0, right: 0, bottom: 0, left: 0 });
@@ -134,4 +134,17 @@ describe('selectVisibleMarkers', () => {
       selectVisibleMarkers(markers, createSceneAt(10, 10, 12)).map(marker => marker.id),
     ).toEqual(['0', '300']);
   });
+});
+
+it('aligns a scene that is one level closer inside its parent', () => {
+  const size = { width: 100, height: 200 };
+  const parentScene = { ...size, origin: { x: 0, y: 0 }, zoom: 0, worldSize: 256 };
+  const scene = { ...size, origin: { x: 0.25, y: 0.5 }, zoom: 1, worldSize: 512 };
+
+  // Halving moves the view's corner by a quarter of its size, and the corner belongs at (64, 128).
+  expect(computeNestedTransform(scene, parentScene)).toEqual([
+    { translateX: 39 },
+    { translateY: 78 },
+    { scale: 0.5 },
+  ]);
 });

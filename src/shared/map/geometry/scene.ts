@@ -1,5 +1,5 @@
 import type { Size } from '../../hooks/useElementSize';
-import { type MapFrame, toWorldPoint } from './camera';
+import { type MapFrame, toScreenPoint, toWorldPoint } from './camera';
 import {
   computeWorldSize,
   type ScreenPoint,
@@ -34,4 +34,28 @@ export function locateInScene(point: WorldPoint, scene: MapScene): ScreenPoint |
   const x = (wrapNear(point.x, origin.x + width / worldSize / 2) - origin.x) * worldSize;
   const y = (point.y - origin.y) * worldSize;
   return x >= 0 && x <= width && y >= 0 && y <= height ? { x, y } : null;
+}
+
+type SceneTransform = [{ translateX: number }, { translateY: number }, { scale: number }];
+
+/** The transform that shows a view of the scene's size as `camera` sees it. A view scales around its centre. */
+export function computeSceneTransform(
+  { origin, zoom, width, height }: MapScene,
+  camera: WorldCamera,
+  center: ScreenPoint,
+): SceneTransform {
+  'worklet';
+  const { x, y } = toScreenPoint(origin, camera, center);
+  const scale = 2 ** (camera.zoom - zoom);
+  return [
+    { translateX: x + (width * (scale - 1)) / 2 },
+    { translateY: y + (height * (scale - 1)) / 2 },
+    { scale },
+  ];
+}
+
+/** The transform that aligns the view of `scene` inside the view of `parentScene`. */
+export function computeNestedTransform(scene: MapScene, parentScene: MapScene): SceneTransform {
+  const parentCamera = { ...parentScene.origin, zoom: parentScene.zoom };
+  return computeSceneTransform(scene, parentCamera, { x: 0, y: 0 });
 }

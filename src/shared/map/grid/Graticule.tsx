@@ -7,7 +7,7 @@ import type { MapScene } from '../geometry/scene';
 const LABEL_GAP = 6;
 const MIN_LABEL_SPACING = 190;
 
-/** Lines are chosen by their index, so that labels keep their place during a pan. */
+/** Lines are chosen by their index, so that labels stay on the same lines during a pan. */
 function selectLabeledLines(lines: GraticuleLine[]): GraticuleLine[] {
   const [first, second] = lines;
   const interval =

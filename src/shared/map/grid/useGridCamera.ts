@@ -30,6 +30,7 @@ export type GridCamera = {
   live: SharedValue<WorldCamera>;
   /** A worklet that eases to `target` and then comes to rest. */
   animateTo(target: WorldCamera, durationMillis?: number): void;
+  /** The camera at rest, or the target of the running animation. */
   getCamera(): MapCamera;
   setCamera(camera: MapCamera): void;
 };
@@ -45,17 +46,23 @@ function isWithin(
   return distance <= maxDistance && Math.abs(to.zoom - from.zoom) <= maxZoomDelta;
 }
 
-/**
- * Returns the camera that the scene is drawn for, and the live camera. The UI thread transforms the
- * drawn scene; React draws it again only when the live camera has drifted or comes to rest.
- */
+type GridCameras = {
+  camera: GridCamera;
+  /** The camera that the scene is drawn for. */
+  drawnCamera: WorldCamera;
+  /** The camera of the latest rest. */
+  restingCamera: WorldCamera;
+};
+
+/** The UI thread transforms the drawn scene. React draws it again only when the live camera has drifted or comes to rest. */
 export function useGridCamera(
   initialCamera: MapCamera,
   onCameraChange?: (camera: MapCamera) => void,
-): [WorldCamera, GridCamera] {
+): GridCameras {
   const [drawnCamera, setDrawnCamera] = useState(() =>
     constrainCamera(toWorldCamera(initialCamera)),
   );
+  const [restingCamera, setRestingCamera] = useState(drawnCamera);
   const live = useSharedValue(drawnCamera);
   const lastRequested = useSharedValue(drawnCamera);
   const onCameraChangeRef = useLatestRef(onCameraChange);
@@ -74,17 +81,21 @@ export function useGridCamera(
   const camera = useMemo((): GridCamera => {
     let targetCamera = firstCamera;
 
-    const comeToRest = (restingCamera: WorldCamera): void => {
-      targetCamera = restingCamera;
-      lastRequested.value = restingCamera;
-      setDrawnCamera(restingCamera);
-      onCameraChangeRef.current?.(toMapCamera(restingCamera));
+    const recordTarget = (target: WorldCamera): void => {
+      targetCamera = target;
     };
 
-    const animateTo = (target: WorldCamera, durationMillis?: number): void => {
+    const comeToRest = (finalCamera: WorldCamera): void => {
+      lastRequested.value = finalCamera;
+      setDrawnCamera(finalCamera);
+      setRestingCamera(finalCamera);
+      onCameraChangeRef.current?.(toMapCamera(finalCamera));
+    };
+
+    const startAnimation = (target: WorldCamera, durationMillis: number): void => {
       'worklet';
       const config = {
-        duration: durationMillis ?? ANIMATION_MILLIS,
+        duration: durationMillis,
         easing: Easing.out(Easing.cubic),
       };
       live.value = withTiming({ ...target }, config, isFinished => {
@@ -94,12 +105,18 @@ export function useGridCamera(
       });
     };
 
+    const animateTo = (target: WorldCamera, durationMillis?: number): void => {
+      'worklet';
+      scheduleOnRN(recordTarget, target);
+      startAnimation(target, durationMillis ?? ANIMATION_MILLIS);
+    };
+
     const setCamera = (mapCamera: MapCamera): void => {
       const { x, y, zoom } = constrainCamera(toWorldCamera(mapCamera));
       const from = live.value;
       targetCamera = { x: wrapNear(x, from.x), y, zoom };
       if (isWithin(from, targetCamera, MAX_ANIMATED_DISTANCE, MAX_ANIMATED_ZOOM_DELTA)) {
-        animateTo(targetCamera);
+        startAnimation(targetCamera, ANIMATION_MILLIS);
       } else {
         live.value = targetCamera;
         comeToRest(targetCamera);
@@ -109,5 +126,5 @@ export function useGridCamera(
     return { live, animateTo, setCamera, getCamera: () => toMapCamera(targetCamera) };
   }, [firstCamera, lastRequested, live, onCameraChangeRef]);
 
-  return [drawnCamera, camera];
+  return { camera, drawnCamera, restingCamera };
 }
