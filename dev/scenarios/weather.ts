@@ -1,10 +1,11 @@
 import type { AppRuntime } from '../../src/core/runtime/appRuntime';
 import { getWeatherPreferences } from '../../src/features/weather/store';
 import { HOUR_MILLIS, MINUTE_MILLIS } from '../../src/features/weather/utils/durations';
-import type { WeatherCache } from '../../src/shared/services/weatherSource';
+import type { WeatherCache, WeatherLayers } from '../../src/shared/services/weatherSource';
 import {
   createWeatherAlert,
   createWeatherCache,
+  createWeatherLayers,
   FakeWeatherSource,
 } from '../../test/FakeWeatherSource';
 import type { FakePhone } from '../fakes/FakePhone';
@@ -115,6 +116,12 @@ function buildMissingValues(): Partial<WeatherCache> {
   };
 }
 
+function buildUnreadableLayers(): WeatherLayers {
+  const overlays = createWeatherLayers();
+  const urlTemplate = 'data:image/png,{z}-{x}-{y}';
+  return { ...overlays, layers: overlays.layers.map(layer => ({ ...layer, urlTemplate })) };
+}
+
 export const scenarios: Record<string, Scenario> = {
   forecast: { routes: WEATHER, configure: serve({ alerts: [WIND_ALERT] }) },
   forecastEnd: {
@@ -182,6 +189,11 @@ export const scenarios: Record<string, Scenario> = {
     routes: MAP,
     configure: serve({}),
     steps: [{ waitMillis: 1500 }, { press: 'Temperature' }, { waitMillis: 1500 }],
+  },
+  mapFailedTiles: {
+    routes: MAP,
+    configure: serveWith({ layers: buildUnreadableLayers() }),
+    steps: [{ waitMillis: 1500 }],
   },
   mapLoading: { routes: MAP, configure: serveWith({ delayMillis: HOUR_MILLIS }) },
   mapOffline: { routes: MAP, configure: goOffline },

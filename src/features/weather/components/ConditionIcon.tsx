@@ -37,9 +37,7 @@ const DETAILS: Record<NonNullable<ConditionGraphic['detail']>, ReactNode> = {
 /** The sun or the moon, with a radius of 10 around the origin. */
 function SkyBody({ isDay, hasRays }: { isDay: boolean; hasRays: boolean }) {
   if (!isDay) {
-    return (
-      <Path d={MOON_PATH} fill={colors.tintSky} transform={hasRays ? 'scale(1.4)' : undefined} />
-    );
+    return <Path d={MOON_PATH} fill={colors.tintSky} transform={`scale(${hasRays ? 1.4 : 1})`} />;
   }
   return (
     <>
@@ -60,7 +58,10 @@ function SkyBody({ isDay, hasRays }: { isDay: boolean; hasRays: boolean }) {
 
 type Props = { code: number | null; isDay: boolean | null };
 
-/** SVG elements in a 44 × 44 coordinate system. A missing or unknown code is a dash. */
+/**
+ * SVG elements in a 44 × 44 coordinate system. A missing or unknown code is a dash.
+ * A transform is never conditionally omitted, because iOS keeps the previous one when it is removed.
+ */
 export function ConditionGlyph({ code, isDay }: Props) {
   const graphic = getConditionGraphic(code);
   if (graphic === null) {
@@ -78,7 +79,7 @@ export function ConditionGlyph({ code, isDay }: Props) {
         </>
       )}
       {sky === 'partlyOpen' && (
-        <G transform={detail && 'translate(3 -3.5) scale(0.86)'}>
+        <G transform={detail ? 'translate(3 -3.5) scale(0.86)' : 'scale(1)'}>
           <G transform="translate(31.5 15) scale(1.08)">{skyBody}</G>
           <Path d={CLOUD_PATH} fill={colors.cloud} transform="translate(-2 6.5) scale(0.97)" />
         </G>

@@ -51,6 +51,8 @@ function DayRow({ forecast: { cache, nowMillis, format }, day, getFraction }: Ro
   const low = format.formatTemperature(day.minC);
   const high = format.formatTemperature(day.maxC);
   const chance = format.formatChance(day.precipProb);
+  // A blank means a low chance, so an unknown one shows its dash.
+  const showsChance = day.precipProb === null || day.precipProb >= MIN_SHOWN_PRECIP_PROB;
   const summary = t('weather.daily.summary', {
     day: isToday ? t('weather.daily.today') : format.formatDay(day.date, { weekday: 'long' }),
     condition: describeWeatherCode(day.code),
@@ -65,8 +67,12 @@ function DayRow({ forecast: { cache, nowMillis, format }, day, getFraction }: Ro
       </AppText>
       <View style={styles.condition}>
         <ConditionIcon code={day.code} isDay size={30} />
-        {day.precipProb !== null && day.precipProb >= MIN_SHOWN_PRECIP_PROB && (
-          <Readout value={chance} size={14} color={colors.rain} />
+        {showsChance && (
+          <Readout
+            value={chance}
+            size={14}
+            color={day.precipProb === null ? colors.textMuted : colors.rain}
+          />
         )}
       </View>
       <Readout value={low} size={18} color={colors.textSecondary} style={styles.temperature} />

@@ -6,8 +6,10 @@ import { Banner } from '../../../shared/components/Banner';
 import { describeAge } from '../../../shared/utils/describe';
 import type { Forecast } from '../hooks/useForecast';
 import { hasRecentConditions } from '../utils/forecast';
-import { AlertBanners, AlertStatusNote } from './AlertBanners';
+import { AlertBanners } from './AlertBanners';
+import { AlertStatusNote } from './AlertStatusNote';
 import { Attributions } from './Attributions';
+import { BannerBacking } from './BannerBacking';
 import { CurrentConditions } from './CurrentConditions';
 import { DailyCard } from './DailyCard';
 import { HourlyCard } from './HourlyCard';
@@ -27,17 +29,23 @@ export function ForecastContent({ forecast, isUpdateFailing }: Props) {
     town: format.townName,
     age: describeAge(nowMillis - Date.parse(cache.fetchedAt)),
   };
-  const isSavedCopy = isUpdateFailing || !hasRecentConditions(cache, nowMillis);
+  const isSavedCopy = isUpdateFailing || isElsewhere || !hasRecentConditions(cache, nowMillis);
   return (
     <>
-      {!hasLocationAccess && <LocationBanner />}
+      {!hasLocationAccess && (
+        <BannerBacking>
+          <LocationBanner />
+        </BannerBacking>
+      )}
       {isSavedCopy && (
-        <Banner
-          tone="neutral"
-          icon={isUpdateFailing ? 'cloud-off-outline' : 'clock-outline'}
-          title={t('weather.updated', labelValues)}
-          message={t(isElsewhere ? 'weather.savedElsewhere' : 'weather.saved', labelValues)}
-        />
+        <BannerBacking>
+          <Banner
+            tone="neutral"
+            icon={isUpdateFailing ? 'cloud-off-outline' : 'clock-outline'}
+            title={t('weather.updated', labelValues)}
+            message={t(isElsewhere ? 'weather.savedElsewhere' : 'weather.saved', labelValues)}
+          />
+        </BannerBacking>
       )}
       <AlertBanners />
       <AlertStatusNote />

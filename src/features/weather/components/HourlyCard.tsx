@@ -12,7 +12,11 @@ import { colors, spacing } from '../../../shared/constants/theme';
 import type { ForecastHour } from '../../../shared/services/weatherSource';
 import { describeWeatherCode } from '../../../shared/utils/weatherCondition';
 import type { Forecast } from '../hooks/useForecast';
-import { hasRecentConditions, isPrecipitationLikely, listUpcomingHours } from '../utils/forecast';
+import {
+  isPrecipitationLikely,
+  listUpcomingHours,
+  mergeCurrentConditions,
+} from '../utils/forecast';
 import { CardHeading } from './CardHeading';
 import { ConditionIcon } from './ConditionIcon';
 
@@ -140,15 +144,9 @@ export function HourlyCard({ forecast }: { forecast: Forecast }) {
   const { t } = useTranslation();
   const { cache, nowMillis, format } = forecast;
   const isCurrent = (hour: ForecastHour): boolean => Date.parse(hour.time) <= nowMillis;
-  const { tempC, code, isDay } = cache.current;
-  // The current hour agrees with the reading above the card.
   const hours = listUpcomingHours(cache, nowMillis)
     .slice(0, HOUR_COUNT)
-    .map(hour =>
-      isCurrent(hour) && hasRecentConditions(cache, nowMillis)
-        ? { ...hour, tempC, code, isDay }
-        : hour,
-    );
+    .map(hour => mergeCurrentConditions(cache, hour));
   if (hours.length === 0) {
     return null;
   }

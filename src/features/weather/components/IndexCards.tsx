@@ -55,6 +55,9 @@ export function IndexCards({ forecast: { cache, nowMillis } }: { forecast: Forec
 
   const aqiBand = aqi === null ? null : classifyIndex(aqi, AQI_BANDS[aqiScale]);
   const uvBand = uv === null ? null : classifyIndex(uv, UV_BANDS);
+  const uvAdvice = t(
+    uvBand?.name === 'low' ? 'weather.uv.protectionNotNeeded' : 'weather.uv.protectionNeeded',
+  );
   return (
     <View style={styles.row}>
       <IndexCard
@@ -77,13 +80,7 @@ export function IndexCards({ forecast: { cache, nowMillis } }: { forecast: Forec
           uvBand && {
             label: t(`weather.uv.bands.${uvBand.name}`),
             fraction: uvBand.fraction,
-            note:
-              ageNote ??
-              t(
-                uvBand.name === 'low'
-                  ? 'weather.uv.protectionNotNeeded'
-                  : 'weather.uv.protectionNeeded',
-              ),
+            note: ageNote === null ? uvAdvice : `${t('weather.uv.scale')}\n${ageNote}`,
           }
         }
       />

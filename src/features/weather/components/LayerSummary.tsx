@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocation } from '../../../core/location/useLocation';
 import { useFormatter } from '../../../core/runtime/useFormatter';
 import { i18n } from '../../../i18n';
 import { AppText } from '../../../shared/components/AppText';
@@ -10,19 +11,30 @@ import type { WeatherLayer } from '../../../shared/services/weatherSource';
 import { describeWeatherCode, getWeatherCondition } from '../../../shared/utils/weatherCondition';
 import { type Forecast, useForecast } from '../hooks/useForecast';
 import { isDryCode } from '../utils/conditionGraphics';
-import { hasRecentConditions, listUpcomingDays } from '../utils/forecast';
+import {
+  hasRecentConditions,
+  isPrecipitationLikely,
+  listUpcomingDays,
+  listUpcomingHours,
+} from '../utils/forecast';
 
 type Summary = { title: string; detail: string | null };
 
-function summarizePrecipitation({ cache, format }: Forecast): Summary | null {
+function summarizePrecipitation({ cache, nowMillis, format }: Forecast): Summary | null {
   const { code } = cache.current;
   if (getWeatherCondition(code) === null) {
     return null;
   }
-  const title = isDryCode(code)
-    ? i18n.t('weather.map.dryNow')
-    : i18n.t('weather.map.conditionNow', { condition: describeWeatherCode(code) });
-  return { title, detail: format.describeOutlook(cache) };
+  const detail = format.describeOutlook(cache);
+  if (!isDryCode(code)) {
+    const condition = describeWeatherCode(code);
+    return { title: i18n.t('weather.map.conditionNow', { condition }), detail };
+  }
+  // The conditions can be an hour old, so they count as dry only while this hour's forecast agrees.
+  const [hour] = listUpcomingHours(cache, nowMillis);
+  const isDry =
+    hour !== undefined && isDryCode(hour.code) && !isPrecipitationLikely(hour.precipProb);
+  return { title: i18n.t(isDry ? 'weather.map.dryNow' : 'weather.map.forecastTitle'), detail };
 }
 
 function summarizeTemperature({ cache, nowMillis, format }: Forecast): Summary | null {
@@ -54,7 +66,9 @@ export function LayerSummary({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const forecast = useForecast();
+  const hasFix = useLocation(state => state.fix !== null);
   const isUsable =
+    hasFix &&
     forecast !== null &&
     !forecast.isElsewhere &&
     hasRecentConditions(forecast.cache, forecast.nowMillis);

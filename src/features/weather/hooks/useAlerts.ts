@@ -8,9 +8,12 @@ import { selectLatestAlerts } from '../../../store/weatherStore';
 import { listActiveAlerts } from '../utils/alerts';
 import { createForecastFormatter, type ForecastFormatter } from '../utils/forecastFormatter';
 import { CLOCK_INTERVAL_MILLIS } from './useForecast';
+import { useIsElsewhere } from './useIsElsewhere';
 
-type ActiveAlerts = AlertReport & {
+export type ActiveAlerts = AlertReport & {
   checkedAt: string | null;
+  /** True when the user is known to have left the area that was checked. */
+  isElsewhere: boolean;
   nowMillis: number;
   format: ForecastFormatter;
 };
@@ -20,6 +23,7 @@ export function useAlerts(): ActiveAlerts | null {
   const { weather } = useRuntime().stores;
   const report = useStore(weather, selectLatestAlerts);
   const checkedAt = useStore(weather, state => state.alertsCheckedAt);
+  const isElsewhere = useIsElsewhere(report);
   const formatter = useFormatter();
   const nowMillis = useNow(CLOCK_INTERVAL_MILLIS);
   return (
@@ -27,6 +31,7 @@ export function useAlerts(): ActiveAlerts | null {
       alerts: listActiveAlerts(report, nowMillis),
       alertStatus: report.alertStatus,
       checkedAt,
+      isElsewhere,
       nowMillis,
       format: createForecastFormatter(formatter, report, nowMillis),
     }

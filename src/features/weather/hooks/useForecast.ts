@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useLocation } from '../../../core/location/useLocation';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
 import { useFormatter } from '../../../core/runtime/useFormatter';
 import { useNow } from '../../../core/runtime/useNow';
 import type { WeatherCache } from '../../../shared/services/weatherSource';
-import { isSameArea } from '../utils/forecast';
 import { createForecastFormatter, type ForecastFormatter } from '../utils/forecastFormatter';
+import { useIsElsewhere } from './useIsElsewhere';
 
 export const CLOCK_INTERVAL_MILLIS = 30_000;
 
@@ -22,9 +21,7 @@ export type Forecast = {
 /** The cached forecast as of now, or null without one. */
 export function useForecast(): Forecast | null {
   const cache = useStore(useRuntime().stores.weather, state => state.cache);
-  const isElsewhere = useLocation(
-    ({ fix }) => fix !== null && cache !== null && !isSameArea(cache, fix),
-  );
+  const isElsewhere = useIsElsewhere(cache);
   const formatter = useFormatter();
   const nowMillis = useNow(CLOCK_INTERVAL_MILLIS);
   return useMemo(

@@ -25,6 +25,32 @@ it('does not imply all clear from an old check', async () => {
   expect(screen.getByText(/Warnings last checked 20 min ago/)).toBeOnTheScreen();
 });
 
+it('does not imply all clear from a recent check of another area', async () => {
+  await openWeather({}, { phone: createOfflinePhone(), seed: seedCache({ lat: 61.5 }) });
+
+  expect(screen.getByText('Warnings near you have not been checked.')).toBeOnTheScreen();
+});
+
+it('does not imply all clear while there is no forecast', async () => {
+  await openWeather({ isForecastDown: true, weather: { alertStatus: 'failing' } });
+
+  expect(screen.getByText(/cannot be checked right now/)).toBeOnTheScreen();
+});
+
+it('does not imply that an opened alert has ended when warnings cannot be checked', async () => {
+  await openWeather(
+    {},
+    {
+      route: 'WeatherAlert',
+      params: { alertId: 'wind' },
+      phone: createOfflinePhone(),
+      seed: seedCache({ alertStatus: 'failing' }),
+    },
+  );
+
+  expect(screen.getByText(/cannot be checked right now/)).toBeOnTheScreen();
+});
+
 it('opens the details of an alert', async () => {
   const { user } = await openWeather({
     weather: { alerts: [createWeatherAlert({ instruction: 'Stay indoors.' })] },

@@ -14,7 +14,7 @@ import { Stat, StatRow } from '../../../shared/components/Stat';
 import { colors, spacing, toneColors } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { MISSING_VALUE } from '../../../shared/utils/formatter';
-import { AlertStatusNote } from '../components/AlertBanners';
+import { AlertStatusNote } from '../components/AlertStatusNote';
 import { CardHeading } from '../components/CardHeading';
 import { useAlerts } from '../hooks/useAlerts';
 import { useWeatherUpdates } from '../hooks/useWeatherUpdates';
@@ -70,6 +70,7 @@ export function WeatherAlertScreen({ route, navigation }: ScreenProps<'WeatherAl
           />
         }
       >
+        <AlertStatusNote />
         <FullState
           icon="shield-outline"
           color={colors.tintSky}

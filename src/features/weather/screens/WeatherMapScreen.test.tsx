@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { openWeather } from '../../../../test/openWeather';
-import { advanceTimers, ANIMATION_MILLIS, runEvent } from '../../../../test/renderApp';
+import { createFix } from '../../../../dev/fakes/fakeLocation';
+import { createWeatherCache } from '../../../../test/FakeWeatherSource';
+import { openWeather, seedCache } from '../../../../test/openWeather';
+import { advanceTimers, ANIMATION_MILLIS, renderApp, runEvent } from '../../../../test/renderApp';
 
 beforeEach(() => jest.setSystemTime(Date.parse('2027-01-15T12:30:00Z')));
 
@@ -57,4 +59,48 @@ it('loads the overlay on Retry', async () => {
   await advanceTimers(0);
 
   expect(phone.map.props.tileOverlay?.urlTemplate).toContain('/precipitation/');
+});
+
+it('limits the zoom when the overlay arrives after the user has zoomed in', async () => {
+  const center = { lat: 60, lon: 25 };
+  const { phone } = await openMap({ delayMillis: 5000 });
+  await runEvent(() => phone.map.props.onCameraChange({ center, zoom: 14 }));
+
+  await advanceTimers(5000);
+
+  expect(phone.map.cameraMoves.at(-1)).toEqual({ points: [center], zoom: 10 });
+});
+
+describe('"Dry here now"', () => {
+  it('is shown when the conditions and this hour are dry', async () => {
+    await openMap();
+
+    expect(screen.getByText('Dry here now')).toBeOnTheScreen();
+  });
+
+  it('is not shown when rain is likely this hour', async () => {
+    const hourly = createWeatherCache().hourly.map(hour => ({ ...hour, precipProb: 80 }));
+
+    await openMap({ weather: { hourly } });
+
+    expect(screen.getByText('This hour’s forecast')).toBeOnTheScreen();
+  });
+
+  it('is not shown without a position', async () => {
+    await renderApp({ route: 'WeatherMap', seed: seedCache({}) });
+
+    await advanceTimers(ANIMATION_MILLIS);
+
+    expect(screen.getByText('This hour’s forecast')).toBeOnTheScreen();
+  });
+});
+
+it('does not move the map while the app is in the background', async () => {
+  const { phone, runtime } = await openMap();
+  await runEvent(() => phone.appLifecycle.set(false));
+  const moveCount = phone.map.cameraMoves.length;
+
+  await runEvent(() => runtime.stores.location.setState({ fix: createFix({ lat: 60.18 }) }));
+
+  expect(phone.map.cameraMoves).toHaveLength(moveCount);
 });

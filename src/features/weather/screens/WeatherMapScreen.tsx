@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocationUpdates } from '../../../core/location/useLocation';
@@ -81,6 +81,7 @@ export function WeatherMapScreen() {
   const headerHeight = useMapHeaderHeight();
   const [sheetHeight, setSheetHeight] = useState(0);
   const [layerId, setLayerId] = useState<WeatherLayer['id']>('precipitation');
+  const [camera, setCamera] = useState<MapCamera | null>(null);
   const query = useWeatherLayers();
   const isOnline = useIsOnline();
   const nowMillis = useNow(MINUTE_MILLIS);
@@ -93,12 +94,13 @@ export function WeatherMapScreen() {
   const layer = overlays?.layers.find(({ id }) => id === layerId);
   const position = getWeatherUpdater(runtime).getPosition();
 
-  /** Google Maps on iOS draws no overlay beyond its last zoom level. */
-  function limitZoom({ center, zoom }: MapCamera): void {
-    if (layer && Math.round(zoom) > layer.maxZoom) {
-      map.current?.moveTo(center, layer.maxZoom);
+  // Google Maps on iOS draws no overlay beyond its last zoom level, which would look like dry weather.
+  const maxZoom = layer?.maxZoom ?? Infinity;
+  useEffect(() => {
+    if (camera && Math.round(camera.zoom) > maxZoom) {
+      map.current?.moveTo(camera.center, maxZoom);
     }
-  }
+  }, [camera, maxZoom]);
 
   return (
     <MapScreen
@@ -115,7 +117,7 @@ export function WeatherMapScreen() {
           padding={{ top: headerHeight, bottom: sheetHeight }}
           tileOverlay={layer}
           onGesture={stopFollowing}
-          onCameraChange={limitZoom}
+          onCameraChange={setCamera}
         />
       }
       buttons={

@@ -42,6 +42,14 @@ describe('forecast', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows a dash for a day whose chance of rain is unknown', async () => {
+    const daily = [{ date: '2027-01-15', minC: 1, maxC: 4, code: 3, precipProb: null }];
+
+    await openWeather({ weather: { daily } });
+
+    expect(screen.getByLabelText(/^Today, /)).toHaveTextContent(/–/);
+  });
+
   it('labels days and hours in the time zone of the forecast', async () => {
     jest.setSystemTime(Date.parse('2027-01-15T03:00:00Z'));
     const day = { minC: 5, maxC: 18, code: 0, precipProb: 0 };

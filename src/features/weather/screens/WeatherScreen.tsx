@@ -10,16 +10,23 @@ import { Button } from '../../../shared/components/Button';
 import { Fade } from '../../../shared/components/Fade';
 import { FullState } from '../../../shared/components/FullState';
 import { IconButton } from '../../../shared/components/IconButton';
-import { InlineState } from '../../../shared/components/InlineState';
 import { Screen } from '../../../shared/components/Screen';
 import { colors } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { AlertBanners } from '../components/AlertBanners';
+import { AlertStatusNote } from '../components/AlertStatusNote';
 import { ForecastContent } from '../components/ForecastContent';
+import { ForecastSkeleton } from '../components/ForecastSkeleton';
 import { useForecast } from '../hooks/useForecast';
 import { useWeatherUpdates } from '../hooks/useWeatherUpdates';
 import { getWeatherPreferences } from '../store';
 import { getWeatherUpdater } from '../WeatherUpdater';
+
+function Sky({ isDay }: { isDay: boolean | null }) {
+  return (
+    <Fade edge="top" color={colors.skyTop} opacity={isDay === false ? 0.5 : 1} style={styles.sky} />
+  );
+}
 
 type NoForecastProps = { isRetrying: boolean; onRetry(): void };
 
@@ -32,11 +39,11 @@ function NoForecastScreen({ isRetrying, onRetry }: NoForecastProps) {
 
   if (isOnline && errorKind === null) {
     return (
-      <Screen title={title}>
+      <Screen title={title} background={<Sky isDay={null} />}>
         {hasFix ? (
-          <InlineState title={t('weather.states.loadingTitle')} />
+          <ForecastSkeleton title={t('weather.states.loadingTitle')} />
         ) : (
-          <InlineState
+          <ForecastSkeleton
             title={t('common.location.waitingTitle')}
             message={t('common.location.waitingMessage')}
           />
@@ -56,6 +63,7 @@ function NoForecastScreen({ isRetrying, onRetry }: NoForecastProps) {
       }
     >
       <AlertBanners />
+      <AlertStatusNote />
       <FullState
         icon={cause === 'offline' ? 'cloud-off-outline' : 'cloud-alert-outline'}
         color={colors.tintSky}
@@ -114,14 +122,7 @@ export function WeatherScreen({ navigation }: ScreenProps<'Weather'>) {
           onPress={() => navigation.navigate('WeatherMap')}
         />
       }
-      background={
-        <Fade
-          edge="top"
-          color={colors.skyTop}
-          opacity={forecast.cache.current.isDay === false ? 0.5 : 1}
-          style={styles.sky}
-        />
-      }
+      background={<Sky isDay={forecast.cache.current.isDay} />}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}

@@ -1,6 +1,11 @@
 import { createWeatherCache } from '../../../../test/FakeWeatherSource';
 import { HOUR_MILLIS } from './durations';
-import { findLikelyPrecipitation, listUpcomingDays, listUpcomingHours } from './forecast';
+import {
+  findLikelyPrecipitation,
+  listUpcomingDays,
+  listUpcomingHours,
+  mergeCurrentConditions,
+} from './forecast';
 
 const FETCHED_AT = '2027-01-15T12:00:00Z';
 
@@ -47,4 +52,21 @@ it.each([
   );
 
   expect(hour !== undefined).toBe(expected);
+});
+
+describe('mergeCurrentConditions', () => {
+  const cache = createWeatherCache({ fetchedAt: '2027-01-15T12:55:00Z' });
+  const withCode = code => ({ ...cache, current: { ...cache.current, code } });
+
+  it('applies the conditions to the hour in which they were received', () => {
+    expect(mergeCurrentConditions(withCode(95), cache.hourly[0]).code).toBe(95);
+  });
+
+  it('keeps the forecast of the next hour', () => {
+    expect(mergeCurrentConditions(withCode(0), cache.hourly[1]).code).toBe(3);
+  });
+
+  it('keeps a forecast value that the conditions lack', () => {
+    expect(mergeCurrentConditions(withCode(null), cache.hourly[0]).code).toBe(2);
+  });
 });

@@ -28,6 +28,21 @@ export function listUpcomingHours(cache: WeatherCache, nowMillis: number): Forec
   return cache.hourly.filter(hour => Date.parse(hour.time) + HOUR_MILLIS > nowMillis);
 }
 
+/** Merges `cache.current` into the hour in which it was received, so that the two agree on screen. */
+export function mergeCurrentConditions(cache: WeatherCache, hour: ForecastHour): ForecastHour {
+  const offsetMillis = Date.parse(cache.fetchedAt) - Date.parse(hour.time);
+  if (offsetMillis < 0 || offsetMillis >= HOUR_MILLIS) {
+    return hour;
+  }
+  const { tempC, code, isDay } = cache.current;
+  return {
+    ...hour,
+    tempC: tempC ?? hour.tempC,
+    code: code ?? hour.code,
+    isDay: isDay ?? hour.isDay,
+  };
+}
+
 /** The date at the forecast's position, as YYYY-MM-DD. The provider divides days by this same offset. */
 export function getLocalDate(area: ForecastArea, timeMillis: number): string {
   return new Date(timeMillis + area.utcOffsetS * 1000).toISOString().slice(0, 10);

@@ -4,7 +4,7 @@ import { createForecastFormatter } from './forecastFormatter';
 
 const NOW = '2027-01-15T12:10:00Z';
 
-function createFormat(cacheOverrides = {}, formatterOverrides = {}) {
+function createFormat(cacheOverrides = {}, formatterOverrides = {}, now = NOW) {
   const formatter = createFormatter({
     units: 'metric',
     coordinateFormat: 'decimal',
@@ -15,7 +15,7 @@ function createFormat(cacheOverrides = {}, formatterOverrides = {}) {
   return createForecastFormatter(
     formatter,
     createWeatherCache({ fetchedAt: NOW, ...cacheOverrides }),
-    Date.parse(NOW),
+    Date.parse(now),
   );
 }
 
@@ -69,4 +69,15 @@ it.each([
   expect(createFormat().summarizeAlert(createWeatherAlert({ start, end, headline: '' }))).toBe(
     expected,
   );
+});
+
+it('names the day of an alert that ends after midnight on the day that summer time starts', () => {
+  const format = createFormat({}, {}, '2027-03-28T00:30:00Z');
+  const alert = createWeatherAlert({
+    start: '2027-03-28T00:00:00Z',
+    end: '2027-03-28T21:30:00Z',
+    headline: '',
+  });
+
+  expect(format.summarizeAlert(alert)).toBe('Until Mon 00:30');
 });

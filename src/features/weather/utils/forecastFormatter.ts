@@ -8,10 +8,11 @@ import type {
 import { type Formatter, MISSING_VALUE } from '../../../shared/utils/formatter';
 import { isDryCode, isSnowCode } from './conditionGraphics';
 import { HOUR_MILLIS } from './durations';
-import { findLikelyPrecipitation, getLocalDate } from './forecast';
+import { findLikelyPrecipitation } from './forecast';
 
 const OUTLOOK_WINDOW_MILLIS = 12 * HOUR_MILLIS;
 const MAX_INLINE_HEADLINE_LENGTH = 40;
+const DAY_AND_MONTH: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'numeric' };
 
 export type ForecastFormatter = ReturnType<typeof createForecastFormatter>;
 
@@ -21,32 +22,37 @@ export function formatTemperature(formatter: Formatter, tempC: number | null): s
     : `${formatter.formatQuantity('temperature', tempC).value}°`;
 }
 
+/**
+ * Hermes throws for a zone name that the system does not list, such as Europe/Kyiv on an old Android
+ * or Asia/Kolkata on iOS. Times are then shifted by the area's offset and formatted as UTC.
+ */
+function resolveTimeZone(
+  formatter: Formatter,
+  { timeZone, utcOffsetS }: ForecastArea,
+): { timeZone: string; shiftMillis: number } {
+  try {
+    formatter.formatTime(0, timeZone);
+    return { timeZone, shiftMillis: 0 };
+  } catch {
+    return { timeZone: 'UTC', shiftMillis: utcOffsetS * 1000 };
+  }
+}
+
 /** Words and figures for one area at `nowMillis`. Times are in the area's time zone. */
 export function createForecastFormatter(
   formatter: Formatter,
   area: ForecastArea,
   nowMillis: number,
 ) {
-  function formatLocal(
-    timeMillis: number,
-    format: (timeMillis: number, timeZone: string) => string,
-  ): string {
-    try {
-      return format(timeMillis, area.timeZone);
-    } catch {
-      // A phone with an old time zone database throws for a new name, such as Europe/Kyiv.
-      return format(timeMillis + area.utcOffsetS * 1000, 'UTC');
-    }
-  }
+  const now = new Date(nowMillis).toISOString();
+  const { timeZone, shiftMillis } = resolveTimeZone(formatter, area);
 
   function formatLocalDate(time: string, options: Intl.DateTimeFormatOptions): string {
-    return formatLocal(Date.parse(time), (timeMillis, timeZone) =>
-      formatter.formatDateTime(timeMillis, { ...options, timeZone }),
-    );
+    return formatter.formatDateTime(Date.parse(time) + shiftMillis, { ...options, timeZone });
   }
 
   function formatTime(time: string): string {
-    return formatLocal(Date.parse(time), formatter.formatTime);
+    return formatter.formatTime(Date.parse(time) + shiftMillis, timeZone);
   }
 
   /** "16:00", or "4 pm" on a 12-hour clock, where the full time is too wide for a column. */
@@ -55,7 +61,7 @@ export function createForecastFormatter(
   }
 
   function formatTimeWithDay(time: string): string {
-    const isToday = getLocalDate(area, Date.parse(time)) === getLocalDate(area, nowMillis);
+    const isToday = formatLocalDate(time, DAY_AND_MONTH) === formatLocalDate(now, DAY_AND_MONTH);
     return isToday
       ? formatTime(time)
       : `${formatLocalDate(time, { weekday: 'short' })} ${formatTime(time)}`;
@@ -102,7 +108,6 @@ export function createForecastFormatter(
       : describeAlertPeriod(alert);
   }
 
-  const now = new Date(nowMillis).toISOString();
   return {
     townName:
       area.townName ??
