@@ -155,6 +155,17 @@ export const scenarios: Record<string, Scenario> = {
   areaLocationDenied: { ...showArea(STATION_SQUARE), ...locationDenied },
   shapes: savedShapes,
   shapesEmpty: { routes: savedShapes.routes },
+  shapesLoadFailed: {
+    routes: savedShapes.routes,
+    configure({ storage }) {
+      storage.setMany({ 'areaShapes/unreadable': '' });
+      const getMany = storage.getMany.bind(storage);
+      storage.getMany = keys =>
+        keys.includes('areaShapes/unreadable')
+          ? Promise.reject(new Error('Read failed'))
+          : getMany(keys);
+    },
+  },
   shapesMenu: { ...savedShapes, steps: [{ press: 'Options for Allotment' }] },
   shapesRename: {
     ...savedShapes,

@@ -21,6 +21,12 @@ export type DraftStore<Point> = ReadableStore<Draft<Point> & { canUndo: boolean 
   reset(draft: Draft<Point>): void;
 };
 
+/** An emptied draft is detached from its saved record, so that the next shape does not overwrite it. */
+function excludePoint<Point>({ points, savedId }: Draft<Point>, index: number): Draft<Point> {
+  const remainingPoints = points.filter((_, otherIndex) => otherIndex !== index);
+  return { points: remainingPoints, savedId: remainingPoints.length > 0 ? savedId : null };
+}
+
 /** The points on a measuring screen. Each edit is stored, so they survive leaving the screen and a restart. */
 export function createDraftStore<Point>(
   persistence: Persistence,
@@ -61,14 +67,10 @@ export function createDraftStore<Point>(
       edit({
         points: getPoints().map((other, otherIndex) => (otherIndex === index ? point : other)),
       }),
-    removePoint: index =>
-      edit({ points: getPoints().filter((_, otherIndex) => otherIndex !== index) }),
+    removePoint: index => edit(excludePoint(store.getState(), index)),
     clear: () => edit({ points: [], savedId: null }),
     undo() {
-      const points = getPoints().slice(0, -1);
-      setDraft(
-        history.pop() ?? { points, savedId: points.length > 0 ? store.getState().savedId : null },
-      );
+      setDraft(history.pop() ?? excludePoint(store.getState(), getPoints().length - 1));
     },
     reset(draft) {
       history = [];

@@ -1,11 +1,15 @@
-import type { AppRuntime } from '../../core/runtime/appRuntime';
+import { type AppRuntime, definePerRuntime } from '../../core/runtime/appRuntime';
 import { confirmDestructiveAction, showConfirmation } from '../../core/runtime/userActions';
 import { i18n } from '../../i18n';
 import type { LatLon } from '../../shared/types/geo';
 import { createId } from '../../shared/utils/createId';
+import { createSerialQueue } from '../../shared/utils/serialQueue';
 import type { Draft } from './createDraftStore';
 import { type AreaShape, getMeasureStores } from './store';
 import { measureShape } from './utils/measureShape';
+
+/** Saves run one at a time, so that a repeated submit updates the shape that the first one created. */
+const getSaveQueue = definePerRuntime(createSerialQueue);
 
 export function hasUnsavedChanges(
   { points, savedId }: Draft<LatLon>,
@@ -22,7 +26,11 @@ export function hasUnsavedChanges(
 }
 
 /** Saves the draft over the shape that it came from, or as a new one. Resolves to false when nothing was saved. */
-export async function saveDraft(runtime: AppRuntime, name: string): Promise<boolean> {
+export function saveDraft(runtime: AppRuntime, name: string): Promise<boolean> {
+  return getSaveQueue(runtime)(() => writeDraft(runtime, name));
+}
+
+async function writeDraft(runtime: AppRuntime, name: string): Promise<boolean> {
   const { shapes, areaDraft } = getMeasureStores(runtime);
   const { points, savedId } = areaDraft.getState();
   const { status, areaM2, perimeterM } = measureShape(points);

@@ -10,16 +10,21 @@ import { formatArea, formatBoundaryLength, formatLandArea } from '../utils/forma
 import type { ShapeMeasurement } from '../utils/measureShape';
 import { HEADLINE_READOUT_SIZE, SheetHeadline } from './SheetHeadline';
 
-type Props = { label: string; hint: string; measurement: ShapeMeasurement; pointCount: number };
+type Props = {
+  label: string;
+  status: string | null;
+  measurement: ShapeMeasurement;
+  pointCount: number;
+};
 
-export function AreaFigures({ label, hint, measurement, pointCount }: Props) {
+export function AreaFigures({ label, status, measurement, pointCount }: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const landArea = formatLandArea(formatter, measurement.areaM2);
   const isLandAreaLong = landArea.value.length + landArea.unit.length > 9;
   return (
     <>
-      <SheetHeadline label={label} hint={hint}>
+      <SheetHeadline label={label} status={status}>
         {measurement.status === 'valid' && (
           <Readout size={HEADLINE_READOUT_SIZE} {...formatArea(formatter, measurement.areaM2)} />
         )}

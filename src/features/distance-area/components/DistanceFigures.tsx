@@ -9,7 +9,7 @@ import type { NamedPosition } from '../../../shared/types/geo';
 import { type Leg, sumLengthsM } from '../utils/legs';
 import { HEADLINE_READOUT_SIZE, SheetHeadline } from './SheetHeadline';
 
-type Props = { hint: string; points: NamedPosition[]; legs: Leg[] };
+type Props = { status: string | null; points: NamedPosition[]; legs: Leg[] };
 
 function ElevationChange({ points }: Pick<Props, 'points'>) {
   const { t } = useTranslation();
@@ -33,11 +33,11 @@ function ElevationChange({ points }: Pick<Props, 'points'>) {
   );
 }
 
-export function DistanceFigures({ hint, points, legs }: Props) {
+export function DistanceFigures({ status, points, legs }: Props) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   return (
-    <SheetHeadline label={t('distanceArea.distance.total')} hint={hint}>
+    <SheetHeadline label={t('distanceArea.distance.total')} status={status}>
       {legs.length === 0 ? (
         <AppText variant="display" color={colors.textSecondary}>
           {t('distanceArea.distance.needsPoints')}

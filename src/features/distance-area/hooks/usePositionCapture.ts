@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HIGH_RATE } from '../../../core/location/locationPlan';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
+import { useActiveEffect } from '../../../core/runtime/useActiveEffect';
 import { useLatestRef } from '../../../shared/hooks/useLatestRef';
 import type { Fix } from '../../../shared/types/geo';
 import { MAX_ACCURACY_M } from '../../../shared/utils/odometer';
@@ -32,11 +33,15 @@ export function usePositionCapture(
   const onCaptureRef = useLatestRef(onCapture);
   const isRunning = fixCount !== null;
 
+  // After the user has left the screen or the app, both the position and the draft may be different.
+  useActiveEffect(useCallback(() => () => setFixCount(null), []));
+
   useEffect(() => {
     if (!isRunning) {
       return undefined;
     }
     const fixes: Fix[] = [];
+    const previousFix = stores.location.getState().fix;
     const timer = setTimeout(finish, TIMEOUT_MILLIS);
     const registration = location.register({ ...HIGH_RATE, onFix: handleFix });
 
@@ -58,7 +63,10 @@ export function usePositionCapture(
     }
 
     function handleFix(fix: Fix): void {
-      if (fix.accuracyM <= MAX_ACCURACY_M) {
+      // A restarted source begins with the system's cached fix, which may be from another position.
+      const isCached =
+        stores.location.getState().isStale || fix.timestampMillis === previousFix?.timestampMillis;
+      if (!isCached && fix.accuracyM <= MAX_ACCURACY_M) {
         fixes.push(fix);
         setFixCount(fixes.length);
       }
@@ -67,14 +75,7 @@ export function usePositionCapture(
       }
     }
 
-    // Fixes from before and after a pause in the background may be from different spots.
-    const unsubscribe = stores.device.subscribe(
-      ({ isForeground }) => !isForeground && setFixCount(null),
-    );
-    return () => {
-      unsubscribe();
-      stop();
-    };
+    return stop;
   }, [isRunning, location, onCaptureRef, requiredFixCount, stores, t]);
 
   async function start(): Promise<void> {

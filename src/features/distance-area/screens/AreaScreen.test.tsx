@@ -186,6 +186,28 @@ describe('adding the position', () => {
     expect(getPoints()).toEqual([]);
   });
 
+  it('adds nothing after the user has left the screen', async () => {
+    const { press, emitFix, getPoints } = await openArea();
+    await press('Add my position');
+    await emitFix();
+
+    await press('My shapes');
+    await advanceTimers(12_000);
+
+    expect(getPoints()).toEqual([]);
+  });
+
+  it('ignores a repeat of the fix from before the capture', async () => {
+    const cachedFix = { timestampMillis: Date.now() };
+    const { press, emitFix } = await openArea();
+    await emitFix(cachedFix);
+    await press('Add my position');
+
+    await emitFix(cachedFix);
+
+    expect(screen.getByText('Stand still: reading 0 of 5')).toBeOnTheScreen();
+  });
+
   it('explains that location access is off', async () => {
     const phone = new FakePhone();
     phone.permissions.setAll('blocked');
@@ -260,6 +282,19 @@ describe('saved shapes', () => {
     await press(/^Meadow/);
 
     expect(getPoints()).toHaveLength(2);
+  });
+
+  it('does not present unreadable shapes as an empty list', async () => {
+    const phone = new FakePhone();
+    const getMany = phone.storage.getMany.bind(phone.storage);
+    await openArea({ phone, shapes: [MEADOW] });
+    await terminateApp(phone);
+    phone.storage.getMany = keys =>
+      keys.includes('areaShapes/meadow') ? Promise.reject(new Error('Read failed')) : getMany(keys);
+
+    await renderApp({ phone, route: 'AreaShapes' });
+
+    expect(screen.getByText('Could not read your shapes')).toBeOnTheScreen();
   });
 
   it('renames a shape', async () => {

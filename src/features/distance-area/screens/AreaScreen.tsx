@@ -108,9 +108,9 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>) {
       >
         <AreaFigures
           label={savedShape?.name ?? t('distanceArea.area.area')}
-          hint={
+          status={
             capture.fixCount === null
-              ? t('distanceArea.tapHint')
+              ? null
               : t('distanceArea.position.averaging', {
                   done: capture.fixCount,
                   total: AVERAGED_FIX_COUNT,

@@ -9,6 +9,7 @@ import { Button } from '../../../shared/components/Button';
 import { FullState } from '../../../shared/components/FullState';
 import { Screen } from '../../../shared/components/Screen';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { useLoadStatus } from '../../../shared/hooks/useLoadStatus';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { ShapeCard } from '../components/ShapeCard';
 import { ShapeNameSheet } from '../components/ShapeNameSheet';
@@ -20,6 +21,7 @@ export function AreaShapesScreen({ navigation }: ScreenProps<'AreaShapes'>) {
   const runtime = useRuntime();
   const { shapes, areaDraft } = getMeasureStores(runtime);
   const items = useStore(shapes, state => state.items);
+  const { status, reload } = useLoadStatus(shapes);
   const hasUnsavedDraft = useStore(areaDraft, draft => hasUnsavedChanges(draft, items));
   const newestFirst = useMemo(
     () => [...items].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
@@ -42,6 +44,22 @@ export function AreaShapesScreen({ navigation }: ScreenProps<'AreaShapes'>) {
   ) : (
     <Button icon="plus" label={t('distanceArea.shapes.new')} onPress={startNewShape} />
   );
+
+  if (status === 'failed') {
+    return (
+      <Screen
+        title={t('distanceArea.shapes.title')}
+        footer={<Button icon="refresh" label={t('common.retry')} onPress={reload} />}
+      >
+        <FullState
+          icon="database-alert-outline"
+          color={colors.warning}
+          title={t('distanceArea.shapes.loadFailedTitle')}
+          message={t('distanceArea.shapes.loadFailedMessage')}
+        />
+      </Screen>
+    );
+  }
 
   if (items.length === 0) {
     return (

@@ -72,6 +72,14 @@ it('adds the current position with its elevation', async () => {
   expect(screen.getByRole('button', { name: 'My position, elevation 120 m' })).toBeOnTheScreen();
 });
 
+it('does not add an old cached fix as the current position', async () => {
+  const { addPosition } = await openDistance();
+
+  await addPosition({ timestampMillis: Date.now() - 600_000 });
+
+  expect(screen.queryByRole('button', { name: /^My position/ })).toBeNull();
+});
+
 it('adds a place with its elevation', async () => {
   const { addHut } = await openDistance();
 

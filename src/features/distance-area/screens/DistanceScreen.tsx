@@ -81,9 +81,7 @@ export function DistanceScreen({ navigation, route }: ScreenProps<'Distance'>) {
         onMapPress={position => addPoint(createMapPoint(position))}
       >
         <DistanceFigures
-          hint={t(
-            capture.fixCount === null ? 'distanceArea.tapHint' : 'common.location.waitingTitle',
-          )}
+          status={capture.fixCount === null ? null : t('common.location.waitingTitle')}
           points={points}
           legs={legs}
         />
@@ -94,13 +92,12 @@ export function DistanceScreen({ navigation, route }: ScreenProps<'Distance'>) {
           <Button
             icon="star-outline"
             label={t('distanceArea.distance.addPlace')}
-            onPress={() => {
-              capture.cancel();
+            onPress={() =>
               navigation.navigate('PositionPicker', {
                 returnRoute: 'Distance',
                 initialSource: 'places',
-              });
-            }}
+              })
+            }
           />
         </ButtonRow>
       </MeasureScreen>
