@@ -9,14 +9,8 @@ import { Persistence } from '../shared/storage/persistence';
 import { createStores } from '../store/createStores';
 import { createToastStore } from '../store/toastStore';
 import { FEATURES } from './features';
-
-/** One task failing must not keep the others from running. */
-async function runIndependently(tasks: (() => Promise<unknown> | undefined)[]): Promise<boolean> {
-  const results = await Promise.allSettled(tasks.map(async task => task()));
-  const failures = results.filter(result => result.status === 'rejected');
-  failures.forEach(failure => console.error(failure.reason));
-  return failures.length === 0;
-}
+import { forwardSystemEvents } from './forwardSystemEvents';
+import { runIndependently } from './runIndependently';
 
 /** Resolves to false when storage cannot be read. Running on defaults would stop the user's saved tasks. */
 async function startRuntime(runtime: AppRuntime): Promise<boolean> {
@@ -29,7 +23,8 @@ async function startRuntime(runtime: AppRuntime): Promise<boolean> {
   }
   await runIndependently([() => runtime.location.refreshAccess()]);
   await runIndependently(FEATURES.map(feature => () => feature.start?.(runtime)));
-  runtime.location.start();
+  // A task whose store could not be read has not registered, and still needs its fixes.
+  runtime.location.start({ keepsBacklog: runtime.persistence.hasReadFailed });
   return true;
 }
 
@@ -70,7 +65,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     persistence,
     stores,
     state,
-    location: new LocationManager(services, stores),
+    location: new LocationManager(services, stores, () => runtime.retryStart()),
     queryClient: new QueryClient({
       defaultOptions: { queries: { retry: false, networkMode: 'always' } },
     }),
@@ -93,6 +88,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     stores.device.setState({ isForeground });
     runtime.retryStart();
   });
+  forwardSystemEvents(runtime);
   start();
   return runtime;
 }

@@ -12,6 +12,8 @@ export type LocationState = LocationAccess & {
   /** The latest fix. A missing speed has been computed from distance and time where that is reliable. */
   fix: Fix | null;
   isStale: boolean;
+  /** The background tracker refused to start, although it has permission. */
+  hasTrackerFailed: boolean;
 };
 
 export type LocationStatus = 'denied' | 'disabled' | 'waiting' | 'stale' | 'live';
@@ -23,6 +25,7 @@ export const INITIAL_LOCATION_STATE: LocationState = {
   isLocationEnabled: true,
   fix: null,
   isStale: false,
+  hasTrackerFailed: false,
 };
 
 export function selectLocationStatus(state: LocationState): LocationStatus {
@@ -36,6 +39,11 @@ export function selectLocationStatus(state: LocationState): LocationStatus {
     return 'waiting';
   }
   return state.isStale ? 'stale' : 'live';
+}
+
+/** False when fixes arrive only while the app is open. */
+export function selectCanTrackInBackground(state: LocationState): boolean {
+  return state.backgroundPermission === 'granted' && !state.hasTrackerFailed;
 }
 
 export function selectLiveFix(state: LocationState): Fix | null {

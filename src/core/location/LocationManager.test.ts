@@ -105,6 +105,25 @@ describe('sources', () => {
     expect(stores.toasts.getState().toast.message).toMatch(/Background location could not start/);
   });
 
+  it('leaves a running tracker on when reconfiguring it fails in the background', async () => {
+    const { phone } = await startManager([HIGH_RATE, LOG]);
+    phone.backgroundTracker.failsToStart = true;
+
+    phone.appLifecycle.set(false);
+    await settle();
+
+    expect(phone.backgroundTracker.config).not.toBeNull();
+  });
+
+  it('starts the tracker when the precision check fails', async () => {
+    const phone = new FakePhone();
+    phone.permissions.checkPreciseLocation = () => Promise.reject(new Error('Check failed'));
+
+    await startManager([TREK], phone);
+
+    expect(phone.backgroundTracker.config).not.toBeNull();
+  });
+
   it('starts the watcher when permission was granted in the system settings', async () => {
     const phone = new FakePhone();
     phone.permissions.setAll('blocked');
@@ -218,6 +237,15 @@ describe('the latest fix', () => {
     const { phone, stores } = await startManager([HIGH_RATE]);
 
     await phone.emitFix({ timestampMillis: Date.now() - 600_000 });
+
+    expect(stores.location.getState().isStale).toBe(true);
+  });
+
+  it('becomes stale although its timestamp is in the future', async () => {
+    const { phone, stores } = await startManager([HIGH_RATE]);
+    await phone.emitFix({ timestampMillis: Date.now() + 600_000 });
+
+    await jest.advanceTimersByTimeAsync(15_000);
 
     expect(stores.location.getState().isStale).toBe(true);
   });

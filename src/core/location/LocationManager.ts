@@ -1,23 +1,21 @@
 import { i18n } from '../../i18n';
 import type { AppServices } from '../../shared/services/appServices';
-import type { LocationRate, TrackedFix } from '../../shared/services/location';
+import type { LocationRate } from '../../shared/services/location';
 import type { Unsubscribe } from '../../shared/services/subscription';
 import type { Fix } from '../../shared/types/geo';
 import { createSerialQueue } from '../../shared/utils/serialQueue';
 import type { Stores } from '../../store/createStores';
-import { completeSpeed } from './completeSpeed';
+import { selectCanTrackInBackground } from '../../store/locationStore';
+import { LatestFix } from './LatestFix';
 import {
   type LocationNeed,
   type LocationPlan,
   type LocationRequest,
   planLocation,
 } from './locationPlan';
+import { type ReplayOptions, TrackerBacklog } from './TrackerBacklog';
 
-const BACKLOG_PAGE_SIZE = 500;
 const ACCESS_POLL_MILLIS = 3000;
-const STALE_AFTER_MILLIS = 15_000;
-/** With a distance filter, a phone that stands still gets no fixes, so silence means less. */
-const FILTERED_STALE_AFTER_MILLIS = 120_000;
 
 export type LocationRegistration = { update(need: LocationNeed): void; release(): void };
 
@@ -28,43 +26,50 @@ export class LocationManager {
   private readonly requests = new Map<symbol, LocationRequest>();
   private readonly enqueueDelivery = createSerialQueue();
   private readonly enqueueTransition = createSerialQueue();
+  private readonly backlog: TrackerBacklog;
+  private readonly latestFix: LatestFix;
+  /** Null while the tracker's state is unknown. */
   private plan: LocationPlan | null = null;
+  private wakeUpTasks: Promise<unknown> = Promise.resolve();
   private isStarted = false;
-  private hasTrackerFailed = false;
-  private hasLiveFix = false;
-  private fixSeenMillis = 0;
   private stopWatcher: Unsubscribe | null = null;
-  private staleTimer: ReturnType<typeof setTimeout> | undefined;
   private accessTimer: ReturnType<typeof setTimeout> | undefined;
-  private resolveStart: () => void = () => undefined;
+  private resolveStart: (options: ReplayOptions) => void = () => undefined;
 
+  /** `requestStart` is called for each tracker event that has to wait for `start`. */
   constructor(
     private readonly services: Services,
     private readonly stores: Pick<Stores, 'location' | 'device' | 'toasts'>,
+    private readonly requestStart: () => void = () => undefined,
   ) {
+    this.latestFix = new LatestFix(stores.location);
+    this.backlog = new TrackerBacklog(services.backgroundTracker, (fix, isReplay) =>
+      this.deliverFix(fix, isReplay),
+    );
     // Tracker events can arrive before `start`. They queue behind the backlog replay.
-    const started = new Promise<void>(resolve => (this.resolveStart = resolve));
-    this.enqueueDelivery(() => started.then(() => this.replayBacklog()));
+    const started = new Promise<ReplayOptions>(resolve => (this.resolveStart = resolve));
+    this.enqueueDelivery(() => started.then(options => this.backlog.replay(options)));
     services.backgroundTracker.setListener({
-      onFix: trackedFix =>
-        this.enqueueDelivery(() => this.deliverTrackedFix(trackedFix, false)).then(() =>
-          this.waitUntilIdle(),
-        ),
-      onGeofenceEnter: (id, fix) => this.enqueueDelivery(() => this.deliverGeofenceEvent(id, fix)),
+      onFix: row => this.handleTrackerEvent(() => this.backlog.deliverLiveRow(row)),
+      onGeofenceEnter: (id, fix) =>
+        this.handleTrackerEvent(() => this.deliverGeofenceEvent(id, fix)),
     });
   }
 
   /** Call once every saved background task has registered: until then the tracker is left as it is. */
-  start(): void {
+  start({ keepsBacklog = false } = {}): void {
     this.isStarted = true;
     this.stores.device.subscribe((device, previousDevice) => {
       if (device.isForeground !== previousDevice.isForeground) {
-        this.hasTrackerFailed = false;
-        this.updateStaleness();
+        this.stores.location.setState({ hasTrackerFailed: false });
+        this.latestFix.updateStaleness();
         this.refreshAccess();
       }
+      if (device.isForeground && !previousDevice.isForeground && this.plan?.source === 'tracker') {
+        this.enqueueDelivery(() => this.backlog.replay());
+      }
     });
-    this.resolveStart();
+    this.resolveStart({ keepsRows: keepsBacklog });
     this.applyPlan();
   }
 
@@ -89,11 +94,13 @@ export class LocationManager {
   /** Reads the permissions and the location switch into the store. */
   async refreshAccess(): Promise<void> {
     const { permissions } = this.services;
+    const previous = this.stores.location.getState();
+    // These two only describe the fixes. Their failure must not hide a granted permission and stop the tracker.
     const [permission, backgroundPermission, isPrecise, isLocationEnabled] = await Promise.all([
       permissions.check('location'),
       permissions.check('backgroundLocation'),
-      permissions.checkPreciseLocation(),
-      permissions.checkLocationEnabled(),
+      permissions.checkPreciseLocation().catch(() => previous.isPrecise),
+      permissions.checkLocationEnabled().catch(() => previous.isLocationEnabled),
     ]);
     this.stores.location.setState({
       permission,
@@ -121,6 +128,24 @@ export class LocationManager {
     return status === 'granted';
   }
 
+  /** The remedy for `selectCanTrackInBackground` being false: the prompt, the settings, or another start. */
+  async enableBackgroundTracking(): Promise<void> {
+    const { backgroundPermission } = this.stores.location.getState();
+    if (backgroundPermission === 'requestable') {
+      await this.requestPermission('backgroundLocation');
+    } else if (backgroundPermission === 'granted') {
+      this.stores.location.setState({ hasTrackerFailed: false });
+      await this.applyPlan();
+    } else {
+      await this.services.permissions.openAppSettings();
+    }
+  }
+
+  /** Keeps a background process running until `task` settles, without delaying any fix. `task` needs a timeout. */
+  extendWakeUp(task: Promise<unknown>): void {
+    this.wakeUpTasks = Promise.allSettled([this.wakeUpTasks, task]).then(() => undefined);
+  }
+
   /** Resolves when the running source matches the requests. */
   waitUntilIdle(): Promise<void> {
     return this.enqueueTransition(async () => undefined);
@@ -130,8 +155,17 @@ export class LocationManager {
   async deleteData(): Promise<void> {
     this.requests.forEach((request, key) => request.background && this.requests.delete(key));
     await this.applyPlan();
-    await this.enqueueDelivery(() => this.services.backgroundTracker.clearBacklog());
+    await this.enqueueDelivery(() => this.backlog.clear());
     this.stores.location.setState({ fix: null, isStale: false });
+  }
+
+  /** The system may suspend the process once this resolves, so it also waits for the work that the event started. */
+  private async handleTrackerEvent(deliver: () => Promise<void>): Promise<void> {
+    if (!this.isStarted) {
+      this.requestStart();
+    }
+    await this.enqueueDelivery(deliver);
+    await Promise.all([this.waitUntilIdle(), this.wakeUpTasks]);
   }
 
   /** Transitions are queued, so a release followed by an equal request does not restart the source. */
@@ -145,20 +179,23 @@ export class LocationManager {
   }
 
   private computePlan(): LocationPlan {
-    const { permission, backgroundPermission, isLocationEnabled } = this.stores.location.getState();
+    const state = this.stores.location.getState();
     const plan = planLocation([...this.requests.values()], {
       isForeground: this.stores.device.getState().isForeground,
-      hasPermission: permission === 'granted',
-      canTrack: backgroundPermission === 'granted' && !this.hasTrackerFailed,
+      hasPermission: state.permission === 'granted',
+      canTrack: selectCanTrackInBackground(state),
     });
     // The tracker resumes by itself when location is switched on again; the watcher must be restarted.
-    return plan.source === 'watcher' && !isLocationEnabled ? { source: 'none' } : plan;
+    return plan.source === 'watcher' && !state.isLocationEnabled ? { source: 'none' } : plan;
   }
 
   private async switchSource(plan: LocationPlan): Promise<void> {
     const { backgroundTracker } = this.services;
     const mayBeTracking = this.plan === null || this.plan.source === 'tracker';
-    this.hasLiveFix &&= plan.source === this.plan?.source && plan.source === 'tracker';
+    this.latestFix.setSource({
+      isRestarted: !(mayBeTracking && plan.source === 'tracker'),
+      hasDistanceFilter: plan.source !== 'none' && plan.rate.distanceFilterM > 0,
+    });
     this.plan = plan;
     this.stopWatcher?.();
     this.stopWatcher = null;
@@ -181,11 +218,17 @@ export class LocationManager {
   }
 
   private handleTrackerFailure(plan: LocationPlan): void {
-    if (plan.source === 'tracker') {
-      this.hasTrackerFailed = true;
-      this.stores.toasts.show({ message: i18n.t('common.location.trackerFailed'), tone: 'danger' });
-      this.applyPlan();
+    if (plan.source !== 'tracker') {
+      return;
     }
+    if (!this.stores.device.getState().isForeground) {
+      // There is no fallback in the background. A running tracker keeps its configuration until the next attempt.
+      this.plan = null;
+      return;
+    }
+    this.stores.location.setState({ hasTrackerFailed: true });
+    this.stores.toasts.show({ message: i18n.t('common.location.trackerFailed'), tone: 'danger' });
+    this.applyPlan();
   }
 
   private startWatcher(rate: LocationRate): void {
@@ -196,40 +239,10 @@ export class LocationManager {
     );
   }
 
-  private async replayBacklog(): Promise<void> {
-    let keptCount = 0;
-    let page: TrackedFix[];
-    do {
-      page = await this.services.backgroundTracker.readBacklog({
-        offset: keptCount,
-        limit: BACKLOG_PAGE_SIZE,
-      });
-      for (const trackedFix of page) {
-        keptCount += (await this.deliverTrackedFix(trackedFix, true)) ? 0 : 1;
-      }
-    } while (page.length === BACKLOG_PAGE_SIZE);
-  }
-
-  private async deliverTrackedFix({ id, fix }: TrackedFix, isReplay: boolean): Promise<boolean> {
-    const isStored = await this.deliverFix(fix, isReplay);
-    if (isStored) {
-      await this.services.backgroundTracker.deleteFromBacklog(id);
-    }
-    return isStored;
-  }
-
   /** Requests get the fix as reported, because a computed speed would defeat the odometer's drift test. */
   private async deliverFix(fix: Fix, isReplay: boolean): Promise<boolean> {
-    const { location, device } = this.stores;
-    // A source's first fix may come from the system's cache. Later ones are new, even if the phone's clock is wrong.
-    this.fixSeenMillis = this.hasLiveFix ? Date.now() : fix.timestampMillis;
-    this.hasLiveFix = !isReplay;
-    location.setState(state => ({
-      fix: completeSpeed(fix, state.fix),
-      isStale: this.getFreshMillis() <= 0,
-    }));
-    this.updateStaleness();
-    const includesForeground = !isReplay && device.getState().isForeground;
+    this.latestFix.update(fix, isReplay);
+    const includesForeground = !isReplay && this.stores.device.getState().isForeground;
     const recipients = [...this.requests.values()].filter(
       request => request.background || includesForeground,
     );
@@ -243,26 +256,5 @@ export class LocationManager {
     await Promise.all(
       [...this.requests.values()].map(request => request.onGeofenceEnter?.(geofenceId, fix)),
     );
-  }
-
-  private getFreshMillis(): number {
-    const isFiltered =
-      this.plan !== null && this.plan.source !== 'none' && this.plan.rate.distanceFilterM > 0;
-    return (
-      this.fixSeenMillis +
-      (isFiltered ? FILTERED_STALE_AFTER_MILLIS : STALE_AFTER_MILLIS) -
-      Date.now()
-    );
-  }
-
-  private updateStaleness(): void {
-    const { fix, isStale } = this.stores.location.getState();
-    const freshMillis = this.getFreshMillis();
-    clearTimeout(this.staleTimer);
-    if (freshMillis > 0) {
-      this.staleTimer = setTimeout(() => this.updateStaleness(), freshMillis);
-    } else if (fix && !isStale) {
-      this.stores.location.setState({ isStale: true });
-    }
   }
 }

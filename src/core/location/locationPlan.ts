@@ -19,7 +19,8 @@ export type LocationNeed = LocationRate & {
 
 export type LocationRequest = LocationNeed & {
   /**
-   * Called once per fix, in order. The next fix waits for the returned promise, so await only local writes.
+   * Called once per fix, in order. The next fix waits for the returned promise, so await only local writes,
+   * and pass a network request to `extendWakeUp`.
    * Resolve to false when the fix was not stored: it then stays in the tracker's backlog.
    * Only background requests get replayed fixes, which can repeat a fix or predate the request.
    */

@@ -2,6 +2,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ComponentType } from 'react';
 
 import type { TranslationKey } from '../../i18n';
+import type { NotificationEvent } from '../../shared/services/notifications';
 import type { IconName } from '../../shared/types/icon';
 import type { ToolRouteName, RouteName, ScreenProps } from '../../shared/types/navigation';
 import type { AppRuntime } from './appRuntime';
@@ -32,6 +33,12 @@ export type FeatureModule = {
   routes: FeatureRoutes;
   /** Runs once per process, also headless. Resolve after loading the feature's stores and registering saved tasks. */
   start?(runtime: AppRuntime): Promise<void>;
+  /** Runs once after `start`, and after the notification events that arrived during start-up. */
+  onReady?(runtime: AppRuntime): Promise<void>;
+  /** Gets the events of every feature's notifications, never before `start` has resolved. */
+  onNotificationEvent?(runtime: AppRuntime, event: NotificationEvent): Promise<void> | void;
+  /** Runs about hourly while `services.backgroundFetch` is started, never before `start` has resolved. */
+  onBackgroundFetch?(runtime: AppRuntime): Promise<void>;
   /**
    * Stops the feature's tasks and erases what it keeps off the phone. The runtime then clears every store, file and
    * notification, so a feature that only stores data needs no `deleteData`.

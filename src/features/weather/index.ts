@@ -4,7 +4,7 @@ import { WeatherTile } from './components/WeatherTile';
 import { WeatherAlertScreen } from './screens/WeatherAlertScreen';
 import { WeatherMapScreen } from './screens/WeatherMapScreen';
 import { WeatherScreen } from './screens/WeatherScreen';
-import { startWeather } from './startWeather';
+import { openNotification, runBackgroundCheck, startWeather } from './startWeather';
 import { WEATHER_TOOL_ID } from './store';
 import { getWeatherUpdater } from './WeatherUpdater';
 
@@ -27,5 +27,7 @@ export const weatherFeature: FeatureModule = {
     WeatherMap: { getComponent: () => WeatherMapScreen },
   },
   start: startWeather,
+  onNotificationEvent: openNotification,
+  onBackgroundFetch: runBackgroundCheck,
   deleteData: async runtime => getWeatherUpdater(runtime).resetAttempts(),
 };

@@ -1,5 +1,6 @@
 import type { AppRuntime } from '../../core/runtime/appRuntime';
 import { i18n } from '../../i18n';
+import type { NotificationEvent } from '../../shared/services/notifications';
 import { coarsenPosition, computeDistanceM } from '../../shared/utils/geodesy';
 import { getNotificationRoute, notifyOfRain, notifyOfSevereAlerts } from './notifications';
 import {
@@ -13,8 +14,15 @@ import { DUE_CHECK_INTERVAL_MILLIS, getWeatherUpdater } from './WeatherUpdater';
 /** More than the rounding error, so that a phone on a rounding boundary does not write at every fix. */
 const STORED_POSITION_TOLERANCE_M = 1000;
 
-async function runBackgroundCheck(runtime: AppRuntime): Promise<void> {
-  await runtime.ready;
+/** A press can be reported twice. Opening the route that is already on top changes nothing. */
+export function openNotification(runtime: AppRuntime, event: NotificationEvent): void {
+  const route = getNotificationRoute(event.notificationId);
+  if (event.type === 'press' && route) {
+    runtime.openRoute(route);
+  }
+}
+
+export async function runBackgroundCheck(runtime: AppRuntime): Promise<void> {
   const preferences = getWeatherPreferences(runtime).getState();
   if (selectIsAnyAlertOn(preferences)) {
     await getWeatherUpdater(runtime).refreshIfDue({
@@ -119,17 +127,8 @@ function startForegroundPolling(runtime: AppRuntime): void {
 }
 
 export async function startWeather(runtime: AppRuntime): Promise<void> {
-  const { services, stores } = runtime;
+  const { stores } = runtime;
   const preferences = getWeatherPreferences(runtime);
-  services.backgroundFetch.setTask(() => runBackgroundCheck(runtime));
-  services.notifications.subscribe(({ type, notificationId }) => {
-    const route = getNotificationRoute(notificationId);
-    // A press can be reported twice. Opening the route that is already on top changes nothing.
-    if (type === 'press' && route) {
-      runtime.openRoute(route);
-    }
-  });
-
   await preferences.load();
   applyPreferences(runtime, preferences.getState(), preferences.getInitialState());
   preferences.subscribe((state, previous) => applyPreferences(runtime, state, previous));

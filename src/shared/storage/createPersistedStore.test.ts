@@ -20,6 +20,16 @@ function openStore(storage) {
 
 const createStorage = text => new FakeStorage(new Map([['counter', text]]));
 
+it('does not write back erased state from an update made during the erasure', async () => {
+  const storage = createStorage(STORED_TEXT);
+  const { store, persistence } = openStore(storage);
+  await store.load();
+
+  await Promise.all([persistence.eraseAll(), store.update({ count: 6 })]);
+
+  expect(storage.values.size).toBe(0);
+});
+
 it('reads back what it wrote', async () => {
   const storage = new FakeStorage();
   await openStore(storage).store.update({ count: 3 });

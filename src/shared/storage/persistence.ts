@@ -21,8 +21,11 @@ function decodeValue<Value>(text: string, format: StoredFormat<Value>): Value | 
 
 /** The only access to storage. It versions and validates every value, and runs operations in call order. */
 export class Persistence {
+  /** True once any read in this process has failed. */
+  hasReadFailed = false;
   private readonly enqueue = createSerialQueue();
   private readonly eraseListeners = new Set<() => void>();
+  private eraseCount = 0;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -60,8 +63,11 @@ export class Persistence {
     );
   }
 
-  /** Resolves to false, after reporting the problem, when the write fails. */
-  writeValues<Value>(
+  /**
+   * Resolves to false, after reporting the problem, when the write fails. A write that is queued behind `eraseAll`
+   * holds state from before it, so it is dropped and also resolves to false.
+   */
+  async writeValues<Value>(
     valuesByKey: Record<string, Value>,
     { version }: StoredFormat<Value>,
   ): Promise<boolean> {
@@ -69,7 +75,15 @@ export class Persistence {
       key,
       JSON.stringify({ version, data }),
     ]);
-    return this.runWrite(() => this.storage.setMany(Object.fromEntries(entries)));
+    const initialEraseCount = this.eraseCount;
+    let isObsolete = false;
+    const hasSucceeded = await this.runWrite(async () => {
+      isObsolete = this.eraseCount !== initialEraseCount;
+      if (!isObsolete) {
+        await this.storage.setMany(Object.fromEntries(entries));
+      }
+    });
+    return hasSucceeded && !isObsolete;
   }
 
   removeValues(keys: string[]): Promise<boolean> {
@@ -85,6 +99,7 @@ export class Persistence {
   eraseAll(): Promise<boolean> {
     return this.runWrite(async () => {
       await this.storage.clear();
+      this.eraseCount += 1;
       this.eraseListeners.forEach(listener => listener());
     });
   }
@@ -104,6 +119,7 @@ export class Persistence {
     try {
       return await this.enqueue(read);
     } catch (error) {
+      this.hasReadFailed = true;
       this.reportProblem('readFailed');
       throw error;
     }
