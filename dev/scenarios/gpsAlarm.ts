@@ -131,6 +131,12 @@ export const scenarios: Record<string, Scenario> = {
     },
   }),
   noBackground: createScenario({ configure: denyBackground }),
+  trackerFailed: createScenario({
+    configure: phone => {
+      phone.backgroundTracker.failsToStart = true;
+    },
+    steps: [{ press: 'Close' }],
+  }),
   locationDenied: createScenario({ configure: denyLocation }),
   deleted: createScenario({ steps: [{ press: 'Delete Central Station' }] }),
   loadFailed: createScenario({

@@ -32,5 +32,7 @@ export const gpsAlarmFeature: FeatureModule = {
   async start(runtime) {
     await Promise.all([getAlarmRinger(runtime).start(), getAlarmMonitor(runtime).start()]);
   },
+  onReady: runtime => getAlarmRinger(runtime).resumeInterruptedAlarms(),
+  onNotificationEvent: (runtime, event) => getAlarmRinger(runtime).handleNotificationEvent(event),
   deleteData: deleteAllAlarms,
 };

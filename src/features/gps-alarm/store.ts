@@ -27,6 +27,9 @@ export type Observation = z.infer<typeof observationSchema>;
 
 export const ARMING_ID_PREFIX = 'gps-alarm:';
 
+/** An alarm that triggered longer ago is still shown when the app opens, but its sound is not restarted. */
+const MAX_RESUME_AGE_MILLIS = 30 * 60_000;
+
 export const getAlarmStores = definePerRuntime(({ persistence }) => ({
   /** Not a collection store: an alarm's state must change at once, even when the write fails. */
   alarms: createPersistedStore<{ items: GpsAlarm[] }>(persistence, {
@@ -48,6 +51,13 @@ export const getAlarmStores = definePerRuntime(({ persistence }) => ({
 export function listAlarms(runtime: AppRuntime, state?: GpsAlarm['state']): GpsAlarm[] {
   const { items } = getAlarmStores(runtime).alarms.getState();
   return state ? items.filter(alarm => alarm.state === state) : items;
+}
+
+/** The triggered alarms that must ring again if the process or the phone restarts. */
+export function listResumableAlarms(runtime: AppRuntime): GpsAlarm[] {
+  return listAlarms(runtime, 'triggered').filter(
+    alarm => Date.now() - (alarm.triggeredMillis ?? 0) < MAX_RESUME_AGE_MILLIS,
+  );
 }
 
 export function findAlarm(runtime: AppRuntime, id: string | undefined): GpsAlarm | null {

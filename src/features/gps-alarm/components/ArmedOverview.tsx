@@ -7,7 +7,7 @@ import { useServices } from '../../../core/runtime/RuntimeContext';
 import { useActiveEffect } from '../../../core/runtime/useActiveEffect';
 import { Banner } from '../../../shared/components/Banner';
 import { Card } from '../../../shared/components/Card';
-import { selectLocationStatus } from '../../../store/locationStore';
+import { selectCanTrackInBackground, selectLocationStatus } from '../../../store/locationStore';
 import { useLastKnownFix } from '../hooks/useLastKnownFix';
 import type { GpsAlarm } from '../store';
 import { computeToleranceM } from '../utils/trigger';
@@ -65,8 +65,8 @@ export function ArmedOverview({ alarms }: Props) {
   const { t } = useTranslation();
   const positionProblem = usePositionProblem(alarms);
   const { keepAwake } = useServices();
-  const needsOpenApp = useLocation(state => state.backgroundPermission !== 'granted');
-  // Without background permission, a display that locks would end the fixes.
+  const needsOpenApp = !useLocation(selectCanTrackInBackground);
+  // Without background tracking, a display that locks would end the fixes.
   useActiveEffect(
     useCallback(() => (needsOpenApp ? keepAwake.acquire() : undefined), [keepAwake, needsOpenApp]),
   );

@@ -13,6 +13,7 @@ const ICONS: Record<ProblemName, IconName> = {
   locationDenied: 'map-marker-off',
   locationOff: 'crosshairs-off',
   backgroundDenied: 'map-marker-alert-outline',
+  trackerFailed: 'map-marker-alert-outline',
   notificationsOff: 'bell-off-outline',
   approximate: 'map-marker-question-outline',
   alarmVolumeOff: 'volume-off',

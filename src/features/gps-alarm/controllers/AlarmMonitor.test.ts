@@ -1,42 +1,15 @@
 import { createFix } from '../../../../dev/fakes/fakeLocation';
-import type { FakePhone } from '../../../../dev/fakes/FakePhone';
-import { createDraft, getPositionSouthOfStop, STOP } from '../../../../test/gpsAlarmFixture';
-import { startRuntime, terminateProcess } from '../../../../test/startRuntime';
-import type { AppRuntime } from '../../../core/runtime/appRuntime';
-import type { Fix } from '../../../shared/types/geo';
-import { type AlarmDraft, findAlarm } from '../store';
-import { saveArmedAlarm } from './alarmActions';
-import { getAlarmRinger } from './AlarmRinger';
-
-let phone: FakePhone;
-let runtime: AppRuntime;
-
-async function armInBackground(overrides?: Partial<AlarmDraft>) {
-  await saveArmedAlarm(runtime, createDraft(overrides));
-  phone.appLifecycle.set(false);
-  await jest.advanceTimersByTimeAsync(0);
-}
-
-async function travelTo(distanceM: number, overrides?: Partial<Fix>, durationMillis = 30_000) {
-  await jest.advanceTimersByTimeAsync(durationMillis);
-  await phone.emitFix({ ...getPositionSouthOfStop(distanceM), ...overrides });
-}
-
-async function relaunch() {
-  terminateProcess(phone);
-  ({ runtime } = await startRuntime({ phone }));
-}
-
-function getGeofenceId(radiusM = 500) {
-  return phone.backgroundTracker.config?.geofences.find(item => item.radiusM === radiusM)?.id ?? '';
-}
-
-const getState = (id = 'stop') => findAlarm(runtime, id)?.state;
-const listRungLabels = () => phone.notifications.history.map(({ title }) => title);
-
-beforeEach(async () => {
-  ({ phone, runtime } = await startRuntime());
-});
+import {
+  armInBackground,
+  getGeofenceId,
+  getState,
+  listRungLabels,
+  phone,
+  relaunch,
+  travelTo,
+} from '../../../../test/alarmJourneyFixture';
+import { getPositionSouthOfStop, STOP } from '../../../../test/gpsAlarmFixture';
+import { terminateProcess } from '../../../../test/startRuntime';
 
 describe('triggering', () => {
   it('shows one notification and becomes triggered on a background route into a 500 m radius', async () => {
@@ -110,6 +83,15 @@ describe('triggering', () => {
 
     await travelTo(900, { timestampMillis: Date.now() - 3_600_000 });
     await travelTo(400, { timestampMillis: Date.now() - 3_600_000 });
+
+    expect(getState()).toBe('triggered');
+  });
+
+  it('rings after the phone’s clock is set back', async () => {
+    await armInBackground();
+    jest.setSystemTime(Date.now() - 3_600_000);
+
+    await travelTo(400);
 
     expect(getState()).toBe('triggered');
   });
@@ -229,71 +211,5 @@ describe('without a running app', () => {
     await relaunch();
 
     expect(getState()).toBe('armed');
-  });
-});
-
-describe('update rate', () => {
-  it.each([
-    [200_000, 300_000, false],
-    [15_000, 60_000, false],
-    [8000, 10_000, true],
-    [2000, 1000, true],
-  ])('at %d m takes a fix every %d ms', async (distanceM, intervalMillis, isContinuous) => {
-    await armInBackground();
-
-    await travelTo(distanceM);
-
-    expect(phone.backgroundTracker.config).toMatchObject({ intervalMillis, isContinuous });
-  });
-
-  it.each([13_000, 25_000, 61_000, 300_000])(
-    'notices within 100 m a 350 km/h train that leaves a station %d m away',
-    async stationDistanceM => {
-      await armInBackground();
-      await travelTo(stationDistanceM, { speedMs: 0 });
-
-      let distanceM = stationDistanceM;
-      while (phone.backgroundTracker.config) {
-        const { intervalMillis } = phone.backgroundTracker.config;
-        distanceM -= (97 * intervalMillis) / 1000;
-        await travelTo(distanceM, {}, intervalMillis);
-      }
-
-      expect(distanceM).toBeGreaterThan(400);
-    },
-  );
-
-  it('speeds up at the outer geofence when the periodic fixes have stopped', async () => {
-    await armInBackground();
-    await travelTo(200_000);
-
-    await phone.backgroundTracker.enterGeofence(
-      getGeofenceId(12_500),
-      createFix(getPositionSouthOfStop(12_400)),
-    );
-
-    expect(phone.backgroundTracker.config).toMatchObject({ isContinuous: true });
-    expect(getState()).toBe('armed');
-  });
-
-  it('uses the fastest rate when relaunched with an old position', async () => {
-    await armInBackground();
-    await travelTo(200_000);
-    await jest.advanceTimersByTimeAsync(3_600_000);
-
-    await relaunch();
-
-    expect(phone.backgroundTracker.config).toMatchObject({ intervalMillis: 1000 });
-  });
-
-  it('stops the tracker and forgets the position when the last alarm is switched off', async () => {
-    await armInBackground();
-    await travelTo(9000);
-
-    await getAlarmRinger(runtime).switchOff('stop');
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(phone.backgroundTracker.config).toBeNull();
-    expect(phone.storage.values.get('gpsAlarmPath')).not.toContain('lat');
   });
 });

@@ -5,7 +5,14 @@ import { i18n } from '../../../i18n';
 import type { Geofence } from '../../../shared/services/location';
 import type { Fix } from '../../../shared/types/geo';
 import { computeDistanceM } from '../../../shared/utils/geodesy';
-import { getAlarmStores, getArmingId, type GpsAlarm, listAlarms, type Observation } from '../store';
+import {
+  getAlarmStores,
+  getArmingId,
+  type GpsAlarm,
+  listAlarms,
+  listResumableAlarms,
+  type Observation,
+} from '../store';
 import { computeToleranceM, hasReachedZone, MIN_TOLERANCE_M } from '../utils/trigger';
 import { APPROACH_DISTANCE_M, selectUpdateRate } from '../utils/updateRate';
 import { getZone } from '../utils/zones';
@@ -34,7 +41,15 @@ function shouldReplacePathStart(start: Observation, { fix, seenMillis }: Observa
   );
 }
 
-/** Requests location while any alarm is armed, and triggers the alarms whose zone is reached. */
+/** An `armedMillis` in the future means that the phone's clock has been set back. */
+function isAfterArming({ seenMillis }: Observation, { armedMillis }: GpsAlarm): boolean {
+  return seenMillis >= armedMillis || armedMillis > Date.now();
+}
+
+/**
+ * Requests location while any alarm is armed, and triggers the alarms whose zone is reached. The request stays, at
+ * the lowest rate, while an alarm rings: only a running tracker relaunches the app after a kill or a reboot.
+ */
 class AlarmMonitor {
   private registration: LocationRegistration | null = null;
   private latest: Observation | null = null;
@@ -53,7 +68,7 @@ class AlarmMonitor {
 
   private updateRegistration(): void {
     const armedAlarms = listAlarms(this.runtime, 'armed');
-    if (armedAlarms.length === 0) {
+    if (armedAlarms.length === 0 && listResumableAlarms(this.runtime).length === 0) {
       this.stop();
       return;
     }
@@ -104,16 +119,14 @@ class AlarmMonitor {
       await getAlarmRinger(this.runtime).trigger(alarm);
     }
     await this.observe({ fix, seenMillis: fix.timestampMillis });
-    // A headless task must not end before the tracker has its new rate.
-    await this.runtime.location.waitUntilIdle();
   }
 
   private async observe(observation: Observation): Promise<void> {
     const { start } = getAlarmStores(this.runtime).path.getState();
     const reachedAlarms = listAlarms(this.runtime, 'armed').filter(alarm => {
-      const previousFix = start && start.seenMillis >= alarm.armedMillis ? start.fix : null;
+      const previousFix = start && isAfterArming(start, alarm) ? start.fix : null;
       return (
-        observation.seenMillis >= alarm.armedMillis &&
+        isAfterArming(observation, alarm) &&
         hasReachedZone(getZone(alarm), observation.fix, previousFix)
       );
     });
@@ -134,7 +147,7 @@ class AlarmMonitor {
     const { start } = path.getState();
     this.latest = observation;
     this.updateRegistration();
-    if (start === null || shouldReplacePathStart(start, observation)) {
+    if (this.registration && (start === null || shouldReplacePathStart(start, observation))) {
       await path.update({ start: observation });
     }
   }

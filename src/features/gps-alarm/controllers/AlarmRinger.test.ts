@@ -91,7 +91,40 @@ it('shows no second notification when relaunched with a backlog while ringing', 
 
   await relaunch();
 
-  expect(phone.notifications.history).toHaveLength(1);
+  expect(phone.notifications.visibleIds.size).toBe(1);
+});
+
+describe('a background launch while ringing', () => {
+  it('rings again after a reboot has removed the notification', async () => {
+    await arriveAtStop();
+    phone.notifications.visibleIds.clear();
+
+    await relaunch();
+
+    expect(getOutputs()).toEqual(RINGING);
+  });
+
+  it('does not ring again when the dismissal launched the process', async () => {
+    await arriveAtStop();
+    terminateProcess(phone);
+
+    const launch = startRuntime({ phone });
+    await emitNotificationEvent('dismiss');
+    ({ runtime } = await launch);
+
+    expect(phone.notifications.history).toHaveLength(1);
+    expect(getState()).toBe('off');
+  });
+
+  it('does not ring again for an alarm that triggered hours ago', async () => {
+    await arriveAtStop();
+    phone.notifications.visibleIds.clear();
+    await jest.advanceTimersByTimeAsync(3 * 3_600_000);
+
+    await relaunch();
+
+    expect(getOutputs()).toEqual(SILENT);
+  });
 });
 
 describe('stopping', () => {
@@ -198,8 +231,8 @@ describe('opening the app', () => {
 
   it('shows an alarm that was missed hours ago without playing a sound', async () => {
     await arriveAtStop();
-    await relaunch();
     await jest.advanceTimersByTimeAsync(3 * 3_600_000);
+    await relaunch();
 
     phone.appLifecycle.set(true);
     await jest.advanceTimersByTimeAsync(0);

@@ -13,13 +13,12 @@ import {
   getArmingId,
   type GpsAlarm,
   listAlarms,
+  listResumableAlarms,
   writeAlarm,
 } from '../store';
 import { formatRadius } from '../utils/radius';
 
 const TEST_NOTIFICATION_ID = `${ARMING_ID_PREFIX}test`;
-/** An alarm that triggered longer ago is still shown when the app opens, but without sound. */
-const MAX_RESUME_AGE_MILLIS = 30 * 60_000;
 
 /**
  * Rings in two ways at once. The notification outlives the process, and the app's own sound and
@@ -27,13 +26,14 @@ const MAX_RESUME_AGE_MILLIS = 30 * 60_000;
  */
 class AlarmRinger {
   private isSounding = false;
+  /** The arming IDs of the alarms that an earlier process left ringing. */
+  private interruptedIds: string[] = [];
 
   constructor(private readonly runtime: AppRuntime) {}
 
   async start(): Promise<void> {
-    const { services, stores } = this.runtime;
+    const { stores } = this.runtime;
     const { alarms, test } = getAlarmStores(this.runtime);
-    services.notifications.subscribe(event => this.handleNotificationEvent(event));
     alarms.subscribe(() => this.stopSoundIfIdle());
     test.subscribe(() => this.stopSoundIfIdle());
     stores.device.subscribe(({ isForeground }, previous) => {
@@ -42,16 +42,23 @@ class AlarmRinger {
       }
     });
     await this.resume();
+    this.interruptedIds = listAlarms(this.runtime, 'triggered').map(getArmingId);
+  }
+
+  /** A reboot removes the notification. Call this after the launch events, one of which may be the dismissal. */
+  async resumeInterruptedAlarms(): Promise<void> {
+    const alarms = listResumableAlarms(this.runtime).filter(alarm =>
+      this.interruptedIds.includes(getArmingId(alarm)),
+    );
+    if (alarms.length > 0 && !this.runtime.stores.device.getState().isForeground) {
+      this.startSound();
+      await Promise.all(alarms.map(alarm => this.showAlarmNotification(alarm)));
+    }
   }
 
   /** The state changes synchronously, so a second report of the same arrival finds no armed alarm. */
   async trigger(alarm: GpsAlarm): Promise<void> {
-    const radius = joinQuantity(formatRadius(getFormatter(this.runtime), alarm.radiusM));
-    const notification = this.showNotification({
-      id: getArmingId(alarm),
-      title: alarm.label,
-      body: i18n.t('gpsAlarm.notification.body', { radius }),
-    });
+    const notification = this.showAlarmNotification(alarm);
     const write = this.markTriggered(alarm);
     this.startSound();
     this.openScreenInForeground();
@@ -86,10 +93,7 @@ class AlarmRinger {
   }
 
   /** A press can be reported twice, and again after the alarm has been dismissed. */
-  private async handleNotificationEvent({
-    type,
-    notificationId,
-  }: NotificationEvent): Promise<void> {
+  async handleNotificationEvent({ type, notificationId }: NotificationEvent): Promise<void> {
     const { alarms, test } = getAlarmStores(this.runtime);
     if (!notificationId.startsWith(ARMING_ID_PREFIX)) {
       return;
@@ -116,9 +120,7 @@ class AlarmRinger {
   /** Restarts the sound too, because the system may have refused it in the background. */
   private async resume(): Promise<void> {
     await getAlarmStores(this.runtime).alarms.load();
-    const hasRecentAlarm = listAlarms(this.runtime, 'triggered').some(
-      alarm => Date.now() - (alarm.triggeredMillis ?? 0) < MAX_RESUME_AGE_MILLIS,
-    );
+    const hasRecentAlarm = listResumableAlarms(this.runtime).length > 0;
     if (hasRecentAlarm && this.runtime.stores.device.getState().isForeground) {
       this.startSound();
     }
@@ -162,6 +164,15 @@ class AlarmRinger {
       sound.stopSound('alarm');
       vibration.cancelVibration();
     }
+  }
+
+  private showAlarmNotification(alarm: GpsAlarm): Promise<void> {
+    const radius = joinQuantity(formatRadius(getFormatter(this.runtime), alarm.radiusM));
+    return this.showNotification({
+      id: getArmingId(alarm),
+      title: alarm.label,
+      body: i18n.t('gpsAlarm.notification.body', { radius }),
+    });
   }
 
   private showNotification(content: NotificationContent): Promise<void> {

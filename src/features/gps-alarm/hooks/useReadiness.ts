@@ -4,6 +4,7 @@ import { useLocation } from '../../../core/location/useLocation';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
 import { useActiveEffect } from '../../../core/runtime/useActiveEffect';
 import type { AlarmObstacle } from '../../../shared/services/notifications';
+import { selectCanTrackInBackground } from '../../../store/locationStore';
 
 /** The volume and the notification permission change without an event. */
 const OBSTACLE_POLL_MILLIS = 2000;
@@ -13,6 +14,7 @@ const PROBLEMS = [
   'locationDenied',
   'locationOff',
   'backgroundDenied',
+  'trackerFailed',
   'notificationsOff',
   'approximate',
   'alarmVolumeOff',
@@ -46,6 +48,7 @@ export function useReadiness(): { problems: Problem[]; hasMuteSwitch: boolean } 
   const { location, services, stores } = useRuntime();
   const { permissions } = services;
   const obstacles = useAlarmObstacles();
+  const canTrackInBackground = useLocation(selectCanTrackInBackground);
   const { permission, backgroundPermission, isPrecise, isLocationEnabled } = useLocation(state => ({
     permission: state.permission,
     backgroundPermission: state.backgroundPermission,
@@ -56,7 +59,7 @@ export function useReadiness(): { problems: Problem[]; hasMuteSwitch: boolean } 
     return null;
   }
 
-  async function allow(name: 'location' | 'backgroundLocation' | 'notifications'): Promise<void> {
+  async function allow(name: 'location' | 'notifications'): Promise<void> {
     if ((await permissions.check(name)) !== 'requestable') {
       await permissions.openAppSettings();
     } else if (name === 'notifications') {
@@ -81,7 +84,11 @@ export function useReadiness(): { problems: Problem[]; hasMuteSwitch: boolean } 
     },
     backgroundDenied: {
       isPresent: permission === 'granted' && backgroundPermission !== 'granted',
-      resolve: () => allow('backgroundLocation'),
+      resolve: () => location.enableBackgroundTracking(),
+    },
+    trackerFailed: {
+      isPresent: backgroundPermission === 'granted' && !canTrackInBackground,
+      resolve: () => location.enableBackgroundTracking(),
     },
     notificationsOff: {
       isPresent: obstacles.includes('notificationsOff'),

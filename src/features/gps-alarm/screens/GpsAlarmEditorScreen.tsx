@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import { MapLayerButton } from '../../../core/map/MapLayerButton';
 import { MapScreen } from '../../../core/map/MapScreen';
 import { useFollowPosition } from '../../../core/map/useFollowPosition';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
-import { confirmDestructiveAction } from '../../../core/runtime/userActions';
+import { useDiscardConfirmation } from '../../../core/runtime/useDiscardConfirmation';
 import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { MapSheet } from '../../../shared/components/MapSheet';
@@ -31,7 +30,6 @@ export function GpsAlarmEditorScreen({ navigation, route }: ScreenProps<'GpsAlar
   const [savedAlarm] = useState(() => findAlarm(runtime, alarmId));
   const form = useAlarmForm(savedAlarm, pickedPosition);
   const map = useRef<MapHandle>(null);
-  const isSaved = useRef(false);
   const [layer, setLayer] = useState<MapLayer>('standard');
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isEditingLabel, setIsEditingLabel] = useState(false);
@@ -42,27 +40,21 @@ export function GpsAlarmEditorScreen({ navigation, route }: ScreenProps<'GpsAlar
   });
   useLocationUpdates();
 
-  const confirmDiscard = (): Promise<boolean> =>
-    confirmDestructiveAction(runtime, {
-      title: t('gpsAlarm.editor.discardTitle'),
-      message: t('gpsAlarm.editor.discardMessage'),
-      confirmLabel: t('gpsAlarm.editor.discard'),
-    });
-  usePreventRemove(form.hasChanges, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) {
-      navigation.dispatch(data.action);
-    }
+  const markSaved = useDiscardConfirmation(form.hasChanges, {
+    title: t('gpsAlarm.editor.discardTitle'),
+    message: t('gpsAlarm.editor.discardMessage'),
+    confirmLabel: t('gpsAlarm.editor.discard'),
   });
 
   async function submit(): Promise<void> {
     setIsArming(true);
     try {
-      isSaved.current = form.draft !== null && (await armAlarm(runtime, form.draft));
+      if (form.draft !== null && (await armAlarm(runtime, form.draft))) {
+        markSaved();
+        navigation.popTo('GpsAlarms');
+      }
     } finally {
       setIsArming(false);
-    }
-    if (isSaved.current) {
-      navigation.popTo('GpsAlarms');
     }
   }
 

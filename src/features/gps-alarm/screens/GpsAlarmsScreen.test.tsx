@@ -69,6 +69,17 @@ describe('list', () => {
     expect(phone.keepAwake.holderCount).toBe(1);
   });
 
+  it('does not promise to ring in the background after the tracker failed to start', async () => {
+    const phone = new FakePhone();
+    phone.backgroundTracker.failsToStart = true;
+    const { emitFix } = await renderArmedAlarm('GpsAlarms', phone);
+
+    await emitFix(getPositionSouthOfStop(12_400));
+
+    expect(screen.getByText('Rings only while the app is open')).toBeOnTheScreen();
+    expect(screen.queryByText('Rings even when the app is in the background')).toBeNull();
+  });
+
   it('re-arms an alarm that was switched off', async () => {
     const { user, runtime } = await renderArmedAlarm();
     await user.press(getSwitch());
