@@ -2,7 +2,7 @@ import { FakeDeviceLogServer, FIRST_CODE } from '../dev/fakes/FakeDeviceLogServe
 import { FakePhone } from '../dev/fakes/FakePhone';
 import { getDeviceLogger } from '../src/features/find-device/controllers/DeviceLogger';
 import { getDeviceLogStore } from '../src/features/find-device/store';
-import { startRuntime, terminateProcess } from './startRuntime';
+import { startRuntime } from './startRuntime';
 
 export const MINUTE_MILLIS = 60_000;
 export const INTERVAL_MILLIS = 15 * MINUTE_MILLIS;
@@ -45,11 +45,4 @@ export async function setOnline(isOnline: boolean) {
   server.failure = isOnline ? null : 'unreachable';
   phone.connectivity.set(isOnline);
   await advanceTime(0);
-}
-
-/** Ends the process, and keeps the time, which clearing the fake timers resets. */
-export function killApp() {
-  const nowMillis = Date.now();
-  terminateProcess(phone);
-  jest.setSystemTime(nowMillis);
 }

@@ -147,6 +147,10 @@ export const scenarios: Record<string, Scenario> = {
   noBackgroundPermission: createScenario({
     prepare: phone => (phone.permissions.statuses.backgroundLocation = 'blocked'),
   }),
+  trackerFailed: createScenario({
+    prepare: phone => (phone.backgroundTracker.failsToStart = true),
+    steps: [{ press: 'Close' }],
+  }),
   locationDenied: createScenario({ prepare: phone => phone.permissions.setAll('blocked') }),
   codeNotFound: createScenario({
     steps: [{ fill: CODE_FIELD, text: 'zz99-zz99' }, { press: 'View' }],

@@ -39,7 +39,7 @@ export const WITHOUT_CODE = {
   uploadMillis: null,
 } satisfies Partial<DeviceLog>;
 
-export const INITIAL_DEVICE_LOG: DeviceLog = {
+const INITIAL_DEVICE_LOG: DeviceLog = {
   ...WITHOUT_CODE,
   isEnabled: false,
   startMillis: 0,

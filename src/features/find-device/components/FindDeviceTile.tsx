@@ -4,6 +4,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { useLocation } from '../../../core/location/useLocation';
 import { TileContent } from '../../../shared/components/TileContent';
 import { applyOpacity, colors } from '../../../shared/constants/theme';
+import { selectCanTrackInBackground } from '../../../store/locationStore';
 import { useDeviceLog } from '../hooks/useDeviceLog';
 
 const STATE_COLORS = {
@@ -17,11 +18,11 @@ const STATE_COLORS = {
 function useLoggingState(): keyof typeof STATE_COLORS {
   const isEnabled = useDeviceLog(log => log.isEnabled);
   const isCodeUnknown = useDeviceLog(log => log.codeStatus === 'unknown');
-  const accessState = useLocation(({ permission, backgroundPermission, isLocationEnabled }) => {
-    if (permission !== 'granted' || !isLocationEnabled) {
+  const accessState = useLocation(state => {
+    if (state.permission !== 'granted' || !state.isLocationEnabled) {
       return 'paused';
     }
-    return backgroundPermission === 'granted' ? 'on' : 'limited';
+    return selectCanTrackInBackground(state) ? 'on' : 'limited';
   });
   if (!isEnabled) {
     return 'off';

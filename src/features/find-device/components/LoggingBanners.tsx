@@ -4,33 +4,34 @@ import { LocationBanner } from '../../../core/location/LocationBanner';
 import { useLocation, useLocationUpdates } from '../../../core/location/useLocation';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
 import { Banner } from '../../../shared/components/Banner';
+import { selectCanTrackInBackground } from '../../../store/locationStore';
 import type { CodeActions } from '../hooks/useCodeActions';
 import { useDeviceLog } from '../hooks/useDeviceLog';
 
 /** While logging is on: requests fixes, so that a due one is logged at once, and says what limits them. */
 function LocationAccessBanners() {
   const { t } = useTranslation();
-  const { location, services } = useRuntime();
+  const { location } = useRuntime();
   useLocationUpdates();
-  const { hasPermission, isUsable, backgroundPermission } = useLocation(state => ({
-    hasPermission: state.permission === 'granted',
+  const { isUsable, needsOpenApp, hasTrackerFailed } = useLocation(state => ({
     isUsable: state.permission === 'granted' && state.isLocationEnabled && state.isPrecise,
-    backgroundPermission: state.backgroundPermission,
+    needsOpenApp: state.permission === 'granted' && !selectCanTrackInBackground(state),
+    hasTrackerFailed: state.hasTrackerFailed,
   }));
   return (
     <>
       {!isUsable && <LocationBanner />}
-      {hasPermission && backgroundPermission !== 'granted' && (
+      {needsOpenApp && (
         <Banner
           tone="warning"
           icon="map-marker-alert-outline"
           title={t('findDevice.logging.backgroundTitle')}
-          message={t('findDevice.logging.backgroundMessage')}
-          onPress={() =>
-            backgroundPermission === 'requestable'
-              ? location.requestPermission('backgroundLocation')
-              : services.permissions.openAppSettings()
-          }
+          message={t(
+            hasTrackerFailed
+              ? 'findDevice.logging.trackerFailedMessage'
+              : 'findDevice.logging.backgroundMessage',
+          )}
+          onPress={() => location.enableBackgroundTracking()}
         />
       )}
     </>

@@ -2,7 +2,6 @@ import { FIRST_CODE } from '../../../../dev/fakes/FakeDeviceLogServer';
 import {
   advanceTime,
   INTERVAL_MILLIS,
-  killApp,
   launchApp,
   listServerLats,
   logFixes,
@@ -11,6 +10,7 @@ import {
   setOnline,
   startLogging,
 } from '../../../../test/deviceLogFixture';
+import { terminateProcess } from '../../../../test/startRuntime';
 import { getRememberedDevices } from '../store';
 import { getDeviceLogger } from './DeviceLogger';
 import { getDeviceLogSync } from './DeviceLogSync';
@@ -55,7 +55,7 @@ describe('the upload queue', () => {
     await startLogging();
     server.failure = 'unreachable';
     await logFixes(1);
-    killApp();
+    terminateProcess(phone);
     server.failure = null;
 
     await launchApp();
@@ -122,7 +122,7 @@ describe('a backup restored to another phone', () => {
   async function restoreBackup(getDeviceId = async () => 'other-phone') {
     await startLogging();
     await logFixes(1);
-    killApp();
+    terminateProcess(phone);
     phone.deviceInfo.getDeviceId = getDeviceId;
     return launchApp();
   }
@@ -194,7 +194,7 @@ describe('Delete all data', () => {
     await setOnline(false);
     await runtime.deleteAllData();
     await advanceTime(0);
-    killApp();
+    terminateProcess(phone);
     await launchApp();
 
     await setOnline(true);

@@ -7,11 +7,11 @@ import { type DeviceLog, getDeviceLogStore, getRememberedDevices } from '../stor
 import { appendFix, getIntervalMillis, isFixDue } from '../utils/logRules';
 import { type DeviceLogSync, getDeviceLogSync } from './DeviceLogSync';
 
-/** How long an upload may hold back the next background fix, which alarms and treks also wait for. */
-const UPLOAD_WAIT_MILLIS = 5000;
+/** How long an upload keeps a background process running. iOS allows 30 s, of which the fix may take 20 s. */
+const UPLOAD_WAIT_MILLIS = 10_000;
 const MAX_BATTERY_LAG_MILLIS = 120_000;
 
-function waitAtMost(task: Promise<void>, timeoutMillis: number): Promise<void> {
+function waitWithTimeout(task: Promise<void>, timeoutMillis: number): Promise<void> {
   return new Promise(resolve => {
     const timer = setTimeout(resolve, timeoutMillis);
     task.then(() => {
@@ -26,7 +26,6 @@ export class DeviceLogger {
   private readonly log: PersistedStore<DeviceLog>;
   private readonly server: DeviceLogSync;
   private registration: LocationRegistration | null = null;
-  private uploadWait: Promise<void> = Promise.resolve();
 
   constructor(private readonly runtime: AppRuntime) {
     this.log = getDeviceLogStore(runtime);
@@ -80,29 +79,27 @@ export class DeviceLogger {
   }
 
   private async handleFix(fix: Fix, isReplay: boolean): Promise<boolean> {
-    const isStored =
-      !isFixDue(this.log.getState(), fix, isReplay) || (await this.logFix(fix, isReplay));
-    // The system may suspend a background process as soon as this resolves. The wait also covers a fix that is
-    // not due, because the fix that launches the process has been logged from the backlog just before.
-    if (!isReplay && !this.runtime.stores.device.getState().isForeground) {
-      await this.uploadWait;
-    }
-    return isStored;
+    // A stale fix comes from the system's cache, so like a replayed one it can predate the log.
+    const isHistorical = isReplay || this.runtime.stores.location.getState().isStale;
+    return !isFixDue(this.log.getState(), fix, isHistorical) || this.logFix(fix, isHistorical);
   }
 
-  private async logFix(fix: Fix, isReplay: boolean): Promise<boolean> {
-    const batteryPct = await this.readBatteryPct(fix, isReplay);
+  private async logFix(fix: Fix, isHistorical: boolean): Promise<boolean> {
+    const batteryPct = await this.readBatteryPct(fix, isHistorical);
     const isStored = await this.log.update(log => ({
       // Logging may have been switched off during the battery reading.
       fixes: log.isEnabled ? appendFix(log.fixes, fix, batteryPct) : log.fixes,
     }));
-    this.uploadWait = waitAtMost(this.server.sync(), UPLOAD_WAIT_MILLIS);
+    const upload = this.server.sync();
+    if (!this.runtime.stores.device.getState().isForeground) {
+      this.runtime.location.extendWakeUp(waitWithTimeout(upload, UPLOAD_WAIT_MILLIS));
+    }
     return isStored;
   }
 
-  /** The current level says nothing about the time of an old replayed fix. */
-  private async readBatteryPct(fix: Fix, isReplay: boolean): Promise<number | null> {
-    const isOld = isReplay && Date.now() - fix.timestampMillis > MAX_BATTERY_LAG_MILLIS;
+  /** The current level says nothing about the time of an old fix. */
+  private async readBatteryPct(fix: Fix, isHistorical: boolean): Promise<number | null> {
+    const isOld = isHistorical && Date.now() - fix.timestampMillis > MAX_BATTERY_LAG_MILLIS;
     return isOld ? null : this.runtime.services.battery.getBatteryPct().catch(() => null);
   }
 }

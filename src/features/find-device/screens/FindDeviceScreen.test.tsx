@@ -150,6 +150,16 @@ describe('limits', () => {
     expect(phone.permissions.openedSettings).toEqual(['app']);
   });
 
+  it('says that the tracker failed to start, and starts it again', async () => {
+    phone.backgroundTracker.failsToStart = true;
+    const { press } = await openFindDevice();
+    phone.backgroundTracker.failsToStart = false;
+
+    await press(/Logs only while Trigpoint is open/);
+
+    expect(phone.backgroundTracker.config).not.toBeNull();
+  });
+
   it.each([
     ['ios', 1],
     ['android', 0],

@@ -14,14 +14,14 @@ export function getIntervalMillis({ intervalMin }: DeviceLog): number {
 }
 
 /** Accuracy plays no part: for a lost phone, a poor fix is better than none. */
-export function isFixDue(log: DeviceLog, fix: Fix, isReplay: boolean): boolean {
-  if (!log.isEnabled || (isReplay && fix.timestampMillis < log.startMillis)) {
+export function isFixDue(log: DeviceLog, fix: Fix, isHistorical: boolean): boolean {
+  if (!log.isEnabled || (isHistorical && fix.timestampMillis < log.startMillis)) {
     return false;
   }
   const [latestFix] = log.fixes;
   const elapsedMillis = latestFix ? fix.timestampMillis - getFixMillis(latestFix) : Infinity;
   // A live fix from long before the latest one means that the phone's clock was set back.
-  const gapMillis = isReplay ? elapsedMillis : Math.abs(elapsedMillis);
+  const gapMillis = isHistorical ? elapsedMillis : Math.abs(elapsedMillis);
   return gapMillis >= getIntervalMillis(log) - EARLY_FIX_TOLERANCE_MILLIS;
 }
 
