@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useReverseGeocode } from '../../../core/geocoding/useReverseGeocode';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
 import { useFormatter } from '../../../core/runtime/useFormatter';
+import { useDiscardConfirmation } from '../../../core/runtime/useDiscardConfirmation';
 import { showConfirmation } from '../../../core/runtime/userActions';
 import { AppText } from '../../../shared/components/AppText';
 import { Button, TextButton } from '../../../shared/components/Button';
@@ -17,7 +18,6 @@ import { colors } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { createId } from '../../../shared/utils/createId';
 import { PositionPreview } from '../components/PositionPreview';
-import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { placeFormSchema } from '../utils/placeForm';
 
 export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>) {
@@ -46,7 +46,19 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
     resolver: zodResolver(placeFormSchema),
     defaultValues: { name: place?.name ?? pickedPosition?.name ?? '', note: place?.note ?? '' },
   });
-  const closeSavedForm = useDiscardConfirmation(formState.isDirty || isMoved);
+  const markSaved = useDiscardConfirmation(formState.isDirty || isMoved, {
+    title: t('places.form.discardTitle'),
+    message: t('places.form.discardMessage'),
+    confirmLabel: t('places.form.discard'),
+  });
+
+  function closeSavedForm(): void {
+    markSaved();
+    // A double tap on Save gets here twice.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   const savePlace = handleSubmit(async values => {
     if (position === null) {
