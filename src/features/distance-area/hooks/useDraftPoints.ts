@@ -1,8 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../../core/runtime/RuntimeContext';
-import type { MapMarker } from '../../../shared/services/map';
+import type { MapMarker, MapMarkerAppearance } from '../../../shared/services/map';
 import type { LatLon } from '../../../shared/types/geo';
 import type { DraftStore } from '../createDraftStore';
 
@@ -10,14 +11,19 @@ type DraftPoints<Point> = {
   /** The draft's points, with a dragged one at its current position. */
   points: Point[];
   addPoint(point: Point): void;
-  getDragProps(index: number): Pick<MapMarker, 'onDrag' | 'onDragEnd'>;
+  /** A draggable marker for each point. */
+  createMarkers(
+    getAppearance: (index: number) => MapMarkerAppearance,
+    onPress: (index: number) => void,
+  ): MapMarker[];
 };
 
 /** A drag updates the figures as it goes, and becomes one edit of the draft when it ends. */
-export function useDraftPoints<Point>(
+export function useDraftPoints<Point extends LatLon>(
   draft: DraftStore<Point>,
   createPoint: (position: LatLon) => Point,
 ): DraftPoints<Point> {
+  const { t } = useTranslation();
   const { vibration } = useServices();
   const storedPoints = useStore(draft, state => state.points);
   const [drag, setDrag] = useState<{ index: number; point: Point } | null>(null);
@@ -37,12 +43,19 @@ export function useDraftPoints<Point>(
   return {
     points,
     addPoint,
-    getDragProps: index => ({
-      onDrag: position => setDrag({ index, point: createPoint(position) }),
-      onDragEnd(position) {
-        draft.replacePoint(index, createPoint(position));
-        setDrag(null);
-      },
-    }),
+    createMarkers: (getAppearance, onPress) =>
+      points.map((point, index) => ({
+        ...getAppearance(index),
+        id: `point-${index}`,
+        position: point,
+        isGlowing: index === points.length - 1,
+        accessibilityLabel: t('distanceArea.point', { number: index + 1 }),
+        onPress: () => onPress(index),
+        onDrag: position => setDrag({ index, point: createPoint(position) }),
+        onDragEnd(position) {
+          draft.replacePoint(index, createPoint(position));
+          setDrag(null);
+        },
+      })),
   };
 }

@@ -9,7 +9,6 @@ import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { MapButton } from '../../../shared/components/IconButton';
 import { colors } from '../../../shared/constants/theme';
-import type { MapMarker } from '../../../shared/services/map';
 import type { LatLon } from '../../../shared/types/geo';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { joinQuantity } from '../../../shared/utils/formatter';
@@ -38,7 +37,7 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>) {
   const { areaDraft, shapes } = getMeasureStores(runtime);
   const draft = useStore(areaDraft);
   const savedShapes = useStore(shapes, state => state.items);
-  const { points, addPoint, getDragProps } = useDraftPoints(areaDraft, createVertex);
+  const { points, addPoint, createMarkers } = useDraftPoints(areaDraft, createVertex);
   const measurement = useMemo(() => measureShape(points), [points]);
   const screen = useRef<MeasureScreenHandle>(null);
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
@@ -66,15 +65,10 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>) {
   const isSaved =
     savedShape !== undefined && points.length > 0 && !hasUnsavedChanges(draft, savedShapes);
   const hasOutline = points.length >= MIN_VERTEX_COUNT;
-  const markers = points.map((position, index): MapMarker => ({
-    id: `point-${index}`,
-    position,
-    kind: index === points.length - 1 ? 'dot' : 'vertex',
-    isGlowing: index === points.length - 1,
-    accessibilityLabel: t('distanceArea.point', { number: index + 1 }),
-    onPress: () => setMenuIndex(index),
-    ...getDragProps(index),
-  }));
+  const markers = createMarkers(
+    index => ({ kind: index === points.length - 1 ? 'dot' : 'vertex' }),
+    setMenuIndex,
+  );
 
   return (
     <>

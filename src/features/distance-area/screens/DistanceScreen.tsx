@@ -6,7 +6,6 @@ import { useRuntime } from '../../../core/runtime/RuntimeContext';
 import { useFormatter } from '../../../core/runtime/useFormatter';
 import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
-import type { MapMarker } from '../../../shared/services/map';
 import type { LatLon, NamedPosition } from '../../../shared/types/geo';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { CaptureButton } from '../components/CaptureButton';
@@ -28,7 +27,7 @@ export function DistanceScreen({ navigation, route }: ScreenProps<'Distance'>) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const { distanceDraft } = getMeasureStores(useRuntime());
-  const { points, addPoint, getDragProps } = useDraftPoints(distanceDraft, createMapPoint);
+  const { points, addPoint, createMarkers } = useDraftPoints(distanceDraft, createMapPoint);
   const screen = useRef<MeasureScreenHandle>(null);
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
 
@@ -57,16 +56,7 @@ export function DistanceScreen({ navigation, route }: ScreenProps<'Distance'>) {
   }, [addAndShowPoint, navigation, pickedPosition]);
 
   const legs = listLegs(points);
-  const markers = points.map((position, index): MapMarker => ({
-    id: `point-${index}`,
-    position,
-    kind: 'number',
-    number: index + 1,
-    isGlowing: index === points.length - 1,
-    accessibilityLabel: t('distanceArea.point', { number: index + 1 }),
-    onPress: () => setMenuIndex(index),
-    ...getDragProps(index),
-  }));
+  const markers = createMarkers(index => ({ kind: 'number', number: index + 1 }), setMenuIndex);
 
   return (
     <>
