@@ -191,7 +191,7 @@ describe('without a new forecast', () => {
       },
     );
 
-    expect(screen.getByText('As of 9 h ago')).toBeOnTheScreen();
+    expect(screen.getByText('WHO scale\nAs of 9 h ago')).toBeOnTheScreen();
     expect(screen.queryByText('Little risk of burning')).toBeNull();
   });
 
