@@ -21,6 +21,13 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  freezeOnBlur: true,
+  // From iOS 26 a swipe anywhere on a screen goes back, which competes with maps, sliders and charts.
+  fullScreenGestureEnabled: false,
+};
+
 /** The first screens have no sheets, so that start-up does not evaluate the bottom sheet library. */
 const ROUTES_WITHOUT_SHEETS = ['Home', 'Onboarding'];
 
@@ -79,7 +86,7 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }) 
         key={isOnboarded ? 'tools' : 'onboarding'}
         initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        screenOptions={SCREEN_OPTIONS}
       >
         {renderScreens(isOnboarded)}
       </Stack.Navigator>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,8 +32,6 @@ export function MapScreen({ title, map, headerButton, buttons, children }: Props
   const navigation = useAppNavigation();
   const top = useSafeAreaInsets().top + spacing.xs;
   const headerHeight = useMapHeaderHeight();
-  // From iOS 26 a swipe anywhere on a screen goes back, which competes with a pan of the map.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   return (
     <View style={styles.screen}>
       {map}

@@ -57,3 +57,9 @@ it.each([
 ])('parses the typed number %j', (text, expected) => {
   expect(parseDecimal(text)).toBe(expected);
 });
+
+it('writes the hour after midnight as 00 when the engine gives 24', () => {
+  const options = { hour: '2-digit', minute: '2-digit', hourCycle: 'h24', timeZone: 'UTC' };
+
+  expect(createFor('metric').formatDateTime(Date.UTC(2027, 0, 1, 0, 24), options)).toBe('00:24');
+});

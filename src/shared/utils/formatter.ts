@@ -44,7 +44,8 @@ function memoizeByOptions<Options, Format>(
 ): (options: Options) => Format {
   const formats = new Map<string, Format>();
   return options => {
-    const key = JSON.stringify(options);
+    // A date format keeps the time zone that it was created in, and the phone's changes with travel.
+    const key = JSON.stringify([options, new Date().getTimezoneOffset()]);
     const format = formats.get(key) ?? create(options);
     formats.set(key, format);
     return format;
@@ -112,9 +113,16 @@ export function createFormatter({
   }
 
   function formatDateTime(timestampMillis: number, options: Intl.DateTimeFormatOptions): string {
-    return getDateFormat({ hourCycle: uses24HourClock ? 'h23' : 'h12', ...options }).format(
-      timestampMillis,
-    );
+    const format = getDateFormat({ hourCycle: uses24HourClock ? 'h23' : 'h12', ...options });
+    const text = format.format(timestampMillis);
+    if (!options.hour || !text.includes('24')) {
+      return text;
+    }
+    // Hermes on Android can write the hour after midnight as 24.
+    return format
+      .formatToParts(timestampMillis)
+      .map(({ type, value }) => (type === 'hour' && value === '24' ? '00' : value))
+      .join('');
   }
 
   return {

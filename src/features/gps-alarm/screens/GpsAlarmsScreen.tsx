@@ -1,4 +1,3 @@
-import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccuracyChip } from '../../../core/location/AccuracyChip';
@@ -10,6 +9,7 @@ import { HEADER_CHIP_STYLE } from '../../../shared/components/Chip';
 import { FullState } from '../../../shared/components/FullState';
 import { Screen } from '../../../shared/components/Screen';
 import { colors } from '../../../shared/constants/theme';
+import { useLoadStatus } from '../../../shared/hooks/useLoadStatus';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { AlarmCard } from '../components/AlarmCard';
 import { ArmedOverview } from '../components/ArmedOverview';
@@ -21,11 +21,7 @@ export function GpsAlarmsScreen({ navigation }: ScreenProps<'GpsAlarms'>) {
   const store = getAlarmStores(useRuntime()).alarms;
   const alarms = useAlarms();
   const armedAlarms = useAlarms('armed');
-  const [hasLoadFailed, setHasLoadFailed] = useState(false);
-  const loadAlarms = useCallback(() => {
-    store.load().then(isLoaded => setHasLoadFailed(!isLoaded));
-  }, [store]);
-  useEffect(loadAlarms, [loadAlarms]);
+  const { status, reload } = useLoadStatus(store);
   useLocationUpdates();
 
   const title = t('gpsAlarm.title');
@@ -37,11 +33,11 @@ export function GpsAlarmsScreen({ navigation }: ScreenProps<'GpsAlarms'>) {
     />
   );
 
-  if (hasLoadFailed && alarms.length === 0) {
+  if (status === 'failed' && alarms.length === 0) {
     return (
       <Screen
         title={title}
-        footer={<Button icon="refresh" label={t('common.retry')} onPress={loadAlarms} />}
+        footer={<Button icon="refresh" label={t('common.retry')} onPress={reload} />}
       >
         <FullState
           icon="database-alert-outline"
