@@ -44,7 +44,7 @@ class _Failover:
         return getattr(self.memory, method_name)(*args)
 
 
-# Under ASGI, Django creates a cache backend per request. They all share one connection pool.
+# Django creates a cache backend per thread or request. They all share one connection pool.
 _get_failover = functools.cache(_Failover)
 
 

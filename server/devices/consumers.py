@@ -29,7 +29,7 @@ class FixStreamConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
             await super().__call__(scope, receive, send)
-        except (RedisError, DatabaseError) as error:
+        except RedisError as error:
             logger.warning("A fix stream failed with %s", type(error).__name__)
             await self.close(TRY_AGAIN_CLOSE_CODE)
 
@@ -38,7 +38,7 @@ class FixStreamConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
             device = await database_sync_to_async(authorize_stream)(
                 self.scope["url_route"]["kwargs"]["code"], get_websocket_client_id(self.scope)
             )
-        except APIException:
+        except (APIException, DatabaseError):
             await self.close()
             return
         # Channels leaves `groups` on disconnection. Joining before the handshake completes lets a

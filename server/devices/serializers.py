@@ -21,7 +21,7 @@ class DeviceFixSerializer(CamelCaseSerializer):
     lon = LongitudeField()
     acc_m = FiniteFloatField(min_value=0)
     battery_pct = serializers.IntegerField(min_value=0, max_value=100, allow_null=True)
-    # Without a zone, the field looks up the current one for every fix, which is slow under ASGI.
+    # Without a zone, the field looks up the current one for every fix, which is slow.
     time = serializers.DateTimeField(source="recorded_at", default_timezone=UTC)
 
 

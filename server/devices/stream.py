@@ -1,10 +1,11 @@
 """Events for the WebSockets that watch a device. A failed event never fails its request."""
 
 import asyncio
+import functools
 import logging
+import threading
 from typing import Any
 
-from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from redis.exceptions import RedisError
 
@@ -30,10 +31,19 @@ def publish_deletion(device: Device) -> None:
     _publish_event(device, {"type": "close_stream"})
 
 
-@async_to_sync
-async def _publish_event(device: Device, event: dict[str, Any]) -> None:
+def _publish_event(device: Device, event: dict[str, Any]) -> None:
+    coroutine = get_channel_layer().group_send(get_group_name(device), event)
+    future = asyncio.run_coroutine_threadsafe(coroutine, _get_event_loop())
     try:
-        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-            await get_channel_layer().group_send(get_group_name(device), event)
+        future.result(PUBLISH_TIMEOUT_SECONDS)
     except (RedisError, TimeoutError) as error:
+        future.cancel()
         logger.warning("Publishing %s failed with %s", event["type"], type(error).__name__)
+
+
+@functools.cache
+def _get_event_loop() -> asyncio.AbstractEventLoop:
+    """The layer keeps its connections per loop, so `async_to_sync` would connect for each event."""
+    loop = asyncio.new_event_loop()
+    threading.Thread(target=loop.run_forever, daemon=True).start()
+    return loop

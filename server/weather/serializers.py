@@ -28,7 +28,7 @@ class CurrentConditionsSerializer(CamelCaseSerializer):
 
 
 class ForecastHourSerializer(CamelCaseSerializer):
-    # Without a zone, the field looks up the current one for every hour, which is slow under ASGI.
+    # Without a zone, the field looks up the current one for every hour, which is slow.
     time = serializers.DateTimeField(default_timezone=UTC)
     temp_c = ReadingField()
     precip_mm = ReadingField(help_text="For the hour that starts at `time`.")

@@ -2,7 +2,6 @@ from unittest.mock import Mock
 
 import pytest
 from asgiref.sync import sync_to_async
-from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
 from django.db import OperationalError, connections
 
@@ -32,7 +31,6 @@ async def open_stream():
     yield open_code_stream
     for stream in streams:
         await stream.disconnect(timeout=TIMEOUT_SECONDS)
-    await get_channel_layer().close_pools()
     await sync_to_async(connections.close_all)()
 
 

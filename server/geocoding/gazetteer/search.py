@@ -1,12 +1,10 @@
 """Finds towns by name. docs/server.md explains the ranking."""
 
-import math
 import re
 from typing import NamedTuple
 
-from django.db.models import Case, F, FloatField, Max, Q, QuerySet, When
-from django.db.models.expressions import Combinable
-from django.db.models.functions import Cast, Ln
+from django.db.models import FloatField, Max, Q, QuerySet
+from django.db.models.expressions import RawSQL
 
 from geocoding.distance import build_distance_km_expression
 from geocoding.gazetteer.lookups import IsAnyOf
@@ -30,6 +28,17 @@ class InexactScores(NamedTuple):
 
 PREFIX_SCORES = InexactScores(primary=0.0, alternate=-1.5)
 TYPO_SCORES = InexactScores(primary=-0.25, alternate=-3.0)
+
+# As ORM expressions, the scores take longer to compile than the query takes to run.
+NAME_SCORE_SQL = f"""
+    CASE
+        WHEN text = %s AND is_alternate THEN {EXACT_ALTERNATE_SCORE}
+        WHEN text = %s THEN {EXACT_SCORE}
+        WHEN is_alternate THEN %s
+        ELSE %s
+    END::float
+"""
+POPULATION_SCORE_SQL = "log(population::float + 10)"
 
 SHORT_PREFIX_LENGTH = 3
 MAX_QUALIFIER_WORD_COUNT = 8
@@ -67,13 +76,20 @@ def _filter_by_qualifier(qualifier: str) -> QuerySet[TownName] | None:
     )
 
 
+def _build_town_score(bias: Position | None) -> RawSQL:
+    if bias is None:
+        return RawSQL(POPULATION_SCORE_SQL, (), FloatField())
+    distance_km = build_distance_km_expression(bias)
+    proximity_sql = (
+        f"{MAX_PROXIMITY_SCORE} / (1 + {distance_km.sql} / {HALF_PROXIMITY_DISTANCE_KM})"
+    )
+    return RawSQL(f"{POPULATION_SCORE_SQL} + {proximity_sql}", distance_km.params, FloatField())
+
+
 class _Search:
     def __init__(self, bias: Position | None, limit: int) -> None:
         self._limit = limit
-        self._town_score: Combinable = Ln(Cast("population", FloatField()) + 10.0) / math.log(10)
-        if bias:
-            relative_distance = build_distance_km_expression(bias) / HALF_PROXIMITY_DISTANCE_KM
-            self._town_score += MAX_PROXIMITY_SCORE / (relative_distance + 1.0)
+        self._town_score = _build_town_score(bias)
 
     def find_matches(self, text: str) -> list[Match]:
         query = normalize_text(text)
@@ -131,15 +147,11 @@ class _Search:
 
     def _rank(self, names: QuerySet[TownName], text: str, scores: InexactScores) -> list[Match]:
         """Return the best towns, each scored by the best of its `names`."""
-        name_score = Case(
-            When(text=text, is_alternate=False, then=EXACT_SCORE),
-            When(text=text, then=EXACT_ALTERNATE_SCORE),
-            When(is_alternate=False, then=scores.primary),
-            default=scores.alternate,
-        )
+        parameters = (text, text, scores.alternate, scores.primary)
+        name_score = Max(RawSQL(NAME_SCORE_SQL, parameters, FloatField()))
         rows = list(
             names.values("town_id", "population", "lat", "lon")
-            .annotate(name_score=Max(name_score), score=F("name_score") + self._town_score)
+            .annotate(name_score=name_score, score=name_score + self._town_score)
             .order_by("-score", "town_id")[: self._limit]
         )
         if any(row["name_score"] >= EXACT_ALTERNATE_SCORE for row in rows):
