@@ -28,6 +28,9 @@ import { TrackStats } from './TrackStats';
 import { WaypointList } from './WaypointList';
 
 const LOADING_ZOOM = 13;
+const LINE_PADDING = { top: -spacing.sm, right: spacing.lg };
+/** Keeps a name above a waypoint clear of the map's buttons. */
+const WAYPOINT_PADDING = { top: spacing.md, right: 72 };
 
 export function TrackDetail({ track }: { track: TrackSummary }) {
   const { t } = useTranslation();
@@ -39,7 +42,8 @@ export function TrackDetail({ track }: { track: TrackSummary }) {
   const [isFitted, setIsFitted] = useState(true);
   const [scrubbedM, setScrubbedM] = useState<number | null>(null);
   const { data: view, isLoading, isError, refetch } = useTrackView(track);
-  const waypoints = useWaypointMarkers(view?.waypoints);
+  const waypoints = useWaypointMarkers(view);
+  const padding = hasLines(track) ? LINE_PADDING : WAYPOINT_PADDING;
   const lines = useMemo(() => view && createTrackLines(view), [view]);
 
   useEffect(() => {
@@ -78,7 +82,7 @@ export function TrackDetail({ track }: { track: TrackSummary }) {
           initialCamera={{ center: track.origin, zoom: LOADING_ZOOM }}
           layer={layer}
           showsPosition={false}
-          padding={{ top: headerHeight - spacing.sm, right: spacing.lg, bottom: sheetHeight }}
+          padding={{ top: headerHeight + padding.top, right: padding.right, bottom: sheetHeight }}
           lines={lines}
           markers={[
             ...createStartMarkers(view?.profile.points[0]),

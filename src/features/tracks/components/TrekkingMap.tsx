@@ -45,7 +45,7 @@ export function TrekkingMap() {
   const { tracks } = useTrackSummaries();
   const followedTrack = findTrack(tracks, followedTrackId);
   const { data: guide } = useTrackView(followedTrack);
-  const waypoints = useWaypointMarkers(guide?.waypoints);
+  const waypoints = useWaypointMarkers(guide);
   const lines = useMemo(
     () => [...(guide ? createGuideLines(guide) : []), ...(path?.lines ?? [])],
     [guide, path],

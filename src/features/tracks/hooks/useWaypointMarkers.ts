@@ -6,6 +6,7 @@ import type { MapCamera, MapMarker } from '../../../shared/services/map';
 import type { LatLon } from '../../../shared/types/geo';
 import { computeDistanceM } from '../../../shared/utils/geodesy';
 import type { GpxPoint } from '../gpx/gpxDocument';
+import type { TrackView } from '../library/loadTrackView';
 
 /** Each marker is a native view on the street map. */
 const MAX_MARKER_COUNT = 200;
@@ -27,14 +28,17 @@ function selectNearest(waypoints: GpxPoint[], center: LatLon | undefined) {
 }
 
 /** Markers for the waypoints nearest to the camera. A few show their names; of many, only the selected one does. */
-export function useWaypointMarkers(waypoints: GpxPoint[] | undefined) {
+export function useWaypointMarkers(view: TrackView | undefined) {
   const [center, setCenter] = useState<LatLon>();
   const [selected, select] = useState<GpxPoint>();
-  const waypointCount = waypoints?.length ?? 0;
+  const waypointCount = view?.waypoints.length ?? 0;
 
   const markers = useMemo(() => {
-    const nearest = selectNearest(waypoints ?? [], center);
+    const nearest = selectNearest(view?.waypoints ?? [], center);
+    const hasLines = view !== undefined && view.segments.length + view.routes.length > 0;
     const meanLon = nearest.reduce((sum, { waypoint }) => sum + waypoint.lon, 0) / nearest.length;
+    // Beside a line, a name points inwards, so that it stays on the screen and off the line.
+    const chooseSide = ({ lon }: LatLon) => (lon > meanLon ? 'left' : 'right');
     return nearest.map(({ waypoint, index }): MapMarker => ({
       id: `waypoint-${index}`,
       kind: 'badge',
@@ -43,13 +47,12 @@ export function useWaypointMarkers(waypoints: GpxPoint[] | undefined) {
       position: waypoint,
       caption:
         nearest.length <= MAX_CAPTIONED_COUNT || waypoint === selected ? waypoint.name : undefined,
-      // Towards the middle, so that a name does not run off the screen.
-      captionSide: waypoint.lon > meanLon ? 'left' : 'right',
+      captionSide: hasLines ? chooseSide(waypoint) : 'top',
       isGlowing: waypoint === selected,
       accessibilityLabel: getWaypointName(waypoint, index),
       onPress: () => select(waypoint === selected ? undefined : waypoint),
     }));
-  }, [center, selected, waypoints]);
+  }, [center, selected, view]);
 
   function handleCameraChange(camera: MapCamera): void {
     if (waypointCount > MAX_MARKER_COUNT) {

@@ -30,6 +30,12 @@ describe('tracker', () => {
 });
 
 describe('gaps', () => {
+  async function switchLocation(isEnabled) {
+    driver.phone.permissions.isLocationEnabled = isEnabled;
+    await driver.runtime.location.refreshAccess();
+    await driver.runtime.location.waitUntilIdle();
+  }
+
   it('bridges a long loss of signal while recording', async () => {
     await driver.walkTo(46);
     await driver.walkTo(46.018, HOUR_S);
@@ -71,6 +77,27 @@ describe('gaps', () => {
     await driver.walkTo(46.01);
 
     expect((await driver.stopAndRead()).track).toMatchObject({ segmentCount: 2, distanceM: 0 });
+  });
+
+  it('leaves out a night for which location was switched off', async () => {
+    await driver.walkTo(46);
+    await driver.walkTo(46.001, 100);
+    await switchLocation(false);
+    advanceClock(9 * HOUR_S);
+    await switchLocation(true);
+
+    await driver.walkTo(46.002);
+
+    expect((await driver.stopAndRead()).track).toMatchObject({ segmentCount: 2, durationS: 100 });
+  });
+
+  it('does not count a jump of the clock to next year', async () => {
+    await driver.walkTo(46);
+    await driver.walkTo(46.001, 100);
+
+    await driver.walkTo(46.002, 365 * 24 * HOUR_S);
+
+    expect((await driver.stopAndRead()).track.durationS).toBe(100);
   });
 
   it('ignores an old position from the cache of the system', async () => {

@@ -26,8 +26,8 @@ type FixSource = 'live' | 'replay';
 
 /** A longer time without fixes means that nothing was recording, and ends the segment. */
 const MAX_GAP_MILLIS = {
-  /** The recorder was running throughout, so this is a tunnel or a hut. */
-  live: Infinity,
+  /** The recorder was running throughout, so this is a tunnel or a hut. More than a day is a change of the clock. */
+  live: 24 * 60 * 60_000,
   replay: 30 * 60_000,
   afterInterruption: 2 * 60_000,
 };
@@ -41,7 +41,7 @@ export class TrekRecorder {
   /** Ahead of the store by the fixes since the last write, none of which added a point. */
   private trek: Trek | null = null;
   private sources: { location: LocationRegistration; pressure: PressureMonitor } | null = null;
-  /** Null after a launch, or after time in the background without the tracker. */
+  /** Null after a launch, and after a time in which no source of fixes could run. */
   private lastSource: FixSource | null = null;
   private isStored = true;
 
@@ -49,7 +49,9 @@ export class TrekRecorder {
     this.store = getTrekStore(runtime);
     const { device, location } = runtime.stores;
     const detectInterruption = (): void => {
-      if (!device.getState().isForeground && !selectCanTrackInBackground(location.getState())) {
+      const state = location.getState();
+      const canRun = device.getState().isForeground || selectCanTrackInBackground(state);
+      if (!canRun || !state.isLocationEnabled || state.permission !== 'granted') {
         this.lastSource = null;
       }
     };
@@ -231,6 +233,7 @@ export class TrekRecorder {
     return this.isStored;
   }
 
+  /** GPS and the barometer run only while the trek is recording. */
   private updateSources(): void {
     if (this.trek?.status !== 'recording') {
       this.sources?.location.release();
