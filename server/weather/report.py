@@ -19,12 +19,15 @@ from weather.forecast.cached import get_air_quality, get_forecast, get_last_fore
 from weather.forecast.open_meteo import AIR_QUALITY_ATTRIBUTION, FORECAST_ATTRIBUTION
 from weather.forecast.types import AqiScale, Attribution, Forecast
 from weather.http import UpstreamError, UpstreamRefusedError
+from weather.serializers import WeatherSerializer
 from weather.single_flight import get_or_load
 
 logger = logging.getLogger(__name__)
 
 TOWN_ATTRIBUTION = Attribution("Towns: GeoNames", "https://www.geonames.org/")
 LOCAL_REPORT_TIMEOUT_SECONDS = 4.0
+BODY_TIMEOUT_MARGIN_SECONDS = 1.5
+MAX_BODY_CACHE_SECONDS = 5
 
 
 @dataclass(frozen=True)
@@ -36,9 +39,22 @@ class LocalReport:
     alert_status: AlertStatus
 
 
-def build_weather_report(
-    position: Position, language: str, country_code: str | None
-) -> dict[str, Any]:
+def get_weather_body(position: Position, language: str, country_code: str | None) -> dict[str, Any]:
+    """Return the response body, which simultaneous requests build and serialize once."""
+    try:
+        return get_or_load(
+            f"weather:body:{position.lat}:{position.lon}:{language}:{country_code}",
+            lambda: dict(WeatherSerializer(_build_report(position, language, country_code)).data),
+            min(MAX_BODY_CACHE_SECONDS, settings.ALERT_CACHE_SECONDS),
+            settings.FORECAST_TIMEOUT_SECONDS + BODY_TIMEOUT_MARGIN_SECONDS,
+        )
+    except UpstreamRefusedError as error:
+        raise CountryRefusedError from error
+    except UpstreamError as error:
+        raise ServiceUnavailableError("The forecast source is unavailable.") from error
+
+
+def _build_report(position: Position, language: str, country_code: str | None) -> dict[str, Any]:
     start_time = time.monotonic()
     executor = ThreadPoolExecutor(max_workers=2)
     forecast_future = executor.submit(get_forecast, position)
@@ -106,9 +122,9 @@ def _load_local_report(position: Position, language: str, country_code: str | No
 def _wait_for_forecast(future: Future[Forecast], position: Position, deadline: float) -> Forecast:
     try:
         return future.result(deadline - time.monotonic())
-    except UpstreamRefusedError as error:
-        raise CountryRefusedError from error
+    except UpstreamRefusedError:
+        raise
     except (UpstreamError, TimeoutError) as error:
         if last_forecast := get_last_forecast(position):
             return last_forecast
-        raise ServiceUnavailableError("The forecast source is unavailable.") from error
+        raise UpstreamError("No forecast is available") from error

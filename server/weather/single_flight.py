@@ -11,7 +11,9 @@ from weather.http import UpstreamError
 
 Value = TypeVar("Value")
 
-POLL_INTERVAL_SECONDS = 0.05
+# The interval grows with the wait, so that many waiting callers do not starve the one that loads.
+MIN_POLL_INTERVAL_SECONDS = 0.05
+MAX_POLL_INTERVAL_SECONDS = 0.4
 # A failure is cached too, so that the waiting callers do not each repeat it.
 FAILURE_CACHE_SECONDS = 5
 
@@ -24,6 +26,7 @@ def get_or_load_many(
 ) -> dict[str, Value | UpstreamError]:
     """Return each key's value or error. `load` gets the keys that no other caller is loading."""
     deadline = time.monotonic() + timeout_seconds
+    poll_interval_seconds = MIN_POLL_INTERVAL_SECONDS
     lock_seconds = math.ceil(timeout_seconds) + 1
     results: dict[str, Value | UpstreamError] = cache.get_many(keys)
     while missing_keys := [key for key in keys if key not in results]:
@@ -34,7 +37,8 @@ def get_or_load_many(
         ]:
             results |= _load_locked(locked_keys, load, cache_seconds)
         else:
-            time.sleep(POLL_INTERVAL_SECONDS)
+            time.sleep(poll_interval_seconds)
+            poll_interval_seconds = min(2 * poll_interval_seconds, MAX_POLL_INTERVAL_SECONDS)
             results |= cache.get_many(missing_keys)
     return results
 

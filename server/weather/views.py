@@ -15,7 +15,7 @@ from common.errors import ServiceUnavailableError
 from common.serializers import PositionQuerySerializer, describe_errors, parse_input
 from geocoding.types import Position, round_position
 from weather.forecast.open_meteo import FORECAST_ATTRIBUTION, FORECAST_GRID
-from weather.report import build_weather_report, get_local_report
+from weather.report import get_local_report, get_weather_body
 from weather.serializers import (
     AlertReportSerializer,
     LayersQuerySerializer,
@@ -53,8 +53,7 @@ class WeatherView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Gives the forecast, the air quality and the alerts at a position."""
-        report = build_weather_report(*parse_position_query(request))
-        return Response(WeatherSerializer(report).data)
+        return Response(get_weather_body(*parse_position_query(request)))
 
 
 class AlertsView(APIView):

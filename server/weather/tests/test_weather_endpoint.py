@@ -173,6 +173,12 @@ def test_upstream_timeout_gives_503(api_client, upstreams, settings, answer_neve
     assert api_client.get(URL).status_code == 503
 
 
+def test_shared_body_is_the_same_as_the_first(api_client, settings):
+    settings.ALERT_CACHE_SECONDS = 30
+
+    assert api_client.get(URL).content == api_client.get(URL).content
+
+
 def test_failed_call_is_not_repeated_at_once(api_client, upstreams):
     upstreams.serve(FORECAST_URL, 500)
     api_client.get(URL)
