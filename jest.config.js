@@ -19,6 +19,10 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/setup.js'],
   testTimeout: 120_000,
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '^(?!.*(/node_modules/|\\.test\\.)).*/src/.*\\.tsx?$':
+      '<rootDir>/test/inlineRequiresTransformer.js',
+    '\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
 };

@@ -1,4 +1,5 @@
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import 'react-native-sensors';
 
 import NativeTrigpoint from '../specs/NativeTrigpoint';
 import { createSensors } from './sensors';
