@@ -23,7 +23,6 @@ const THEME = {
 
 const SCREEN_OPTIONS = {
   headerShown: false,
-  freezeOnBlur: true,
   // From iOS 26 a swipe anywhere on a screen goes back, which competes with maps, sliders and charts.
   fullScreenGestureEnabled: false,
 };
