@@ -35,6 +35,8 @@ export class XmlScanner {
 
   /** Call once, before `readToken`. */
   readRoot(): XmlToken {
+    // XML forbids whitespace before the declaration, but download scripts and editors often add a blank line.
+    this.offset = Math.max(0, this.text.search(/[^ \t\r\n]/));
     this.consume(XML_DECLARATION_PATTERN);
     this.skipMisc();
     this.consume(DOCTYPE_PATTERN);

@@ -39,6 +39,12 @@ describe('content', () => {
     expect((await parseGpx(encode(text))).tracks[0].name).toBe('Säntis');
   });
 
+  it('reads a file that starts with a blank line', async () => {
+    const gpx = await parseText(`\r\n<?xml version="1.0"?>${createTrackXml(POINT)}`);
+
+    expect(gpx.tracks[0].name).toBe('Walk');
+  });
+
   it('keeps a numeric name as text', async () => {
     const gpx = await parseText(
       '<gpx version="1.1"><wpt lat="46" lon="8"><name>007</name></wpt></gpx>',
