@@ -5,7 +5,7 @@ import { computeDestination, computeDistanceM } from '../../src/shared/utils/geo
 
 const STEP_M = 12;
 
-export const DAY_MILLIS = 24 * 3600 * 1000;
+const DAY_MILLIS = 24 * 3600 * 1000;
 
 /** A smooth, irregular value between about -1 and 1. */
 function computeWave(x: number, seed: number): number {

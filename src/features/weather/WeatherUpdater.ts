@@ -21,7 +21,7 @@ type Scope = 'forecast' | 'alerts';
 type Attempt = { position: LatLon; countryCode: string | null; time: string };
 
 /** Keeps the weather cache up to date, with one request at a time. */
-export class WeatherUpdater {
+class WeatherUpdater {
   /** Why the latest request for the forecast failed. */
   readonly state: StoreApi<{ errorKind: ApiErrorKind | null }>;
   /** They keep a failing or outdated server from being asked at every fix. */

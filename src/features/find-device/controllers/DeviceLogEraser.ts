@@ -6,7 +6,7 @@ import { getDeviceLogger } from './DeviceLogger';
 import { getDeviceLogSync } from './DeviceLogSync';
 
 /** Find Device's part of "Delete all data". */
-export class DeviceLogEraser {
+class DeviceLogEraser {
   private remainingCodes: string[] = [];
 
   constructor(private readonly runtime: AppRuntime) {

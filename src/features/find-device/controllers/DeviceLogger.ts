@@ -22,7 +22,7 @@ function waitWithTimeout(task: Promise<void>, timeoutMillis: number): Promise<vo
 }
 
 /** Writes this phone's position to its log at the chosen interval, and starts the uploads. */
-export class DeviceLogger {
+class DeviceLogger {
   private readonly log: PersistedStore<DeviceLog>;
   private readonly server: DeviceLogSync;
   private registration: LocationRegistration | null = null;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { LocationGuard } from '../../../core/location/LocationGuard';
-import { useLocation } from '../../../core/location/useLocation';
+import { useCanLocate } from '../../../core/location/useCanLocate';
 import { useRuntime } from '../../../core/runtime/RuntimeContext';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { TrekkingMap } from '../components/TrekkingMap';
@@ -13,9 +13,7 @@ export function TrekkingScreen({ route: { params } }: ScreenProps<'Trekking'>) {
   const { t } = useTranslation();
   const store = getTrekStore(useRuntime());
   const hasTrek = useStore(store, state => state.trek !== null);
-  const hasLocation = useLocation(
-    state => state.permission === 'granted' && state.isLocationEnabled,
-  );
+  const hasLocation = useCanLocate();
 
   useEffect(() => {
     if (params?.followedTrackId) {

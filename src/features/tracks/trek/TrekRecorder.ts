@@ -35,7 +35,7 @@ const MAX_GAP_MILLIS = {
 export type TrekClock = { elapsedMillis: number; runningSinceMillis: number | null };
 
 /** Records one trek at a time. Commands and fixes run in call order. */
-export class TrekRecorder {
+class TrekRecorder {
   private readonly enqueue = createSerialQueue();
   private readonly store: ReturnType<typeof getTrekStore>;
   /** Ahead of the store by the fixes since the last write, none of which added a point. */

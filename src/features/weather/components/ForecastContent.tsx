@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { LocationBanner } from '../../../core/location/LocationBanner';
-import { useLocation } from '../../../core/location/useLocation';
+import { useCanLocate } from '../../../core/location/useCanLocate';
 import { Banner } from '../../../shared/components/Banner';
 import { describeAge } from '../../../shared/utils/describe';
 import type { Forecast } from '../hooks/useForecast';
@@ -22,9 +22,7 @@ export function ForecastContent({ forecast, isUpdateFailing }: Props) {
   const { t } = useTranslation();
   const { cache, nowMillis, format, isElsewhere } = forecast;
   // An approximate or old fix is good enough for a forecast, so only missing access is pointed out.
-  const hasLocationAccess = useLocation(
-    state => state.permission === 'granted' && state.isLocationEnabled,
-  );
+  const hasLocationAccess = useCanLocate();
   const labelValues = {
     town: format.townName,
     age: describeAge(nowMillis - Date.parse(cache.fetchedAt)),

@@ -8,7 +8,7 @@ import type { LatLon } from '../../../shared/types/geo';
 import { computeDistanceM } from '../../../shared/utils/geodesy';
 import { HOUR_MILLIS, isOlderThan } from './durations';
 
-export const LIKELY_PRECIP_PROB = 60;
+const LIKELY_PRECIP_PROB = 60;
 
 const MAX_FORECAST_DISTANCE_M = 5000;
 const MAX_CURRENT_AGE_MILLIS = HOUR_MILLIS;
