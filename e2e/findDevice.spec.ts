@@ -13,7 +13,9 @@ async function openFindDevice(page: Page): Promise<void> {
   await page.getByRole('button', { name: /Find Device/ }).click();
 }
 
+/** The phone's clock starts in the past, so that the server's is ahead of every logged fix. */
 async function switchLoggingOn(page: Page): Promise<void> {
+  await page.clock.setSystemTime(START_MILLIS);
   await page.getByRole('switch', { name: 'Log this phone’s location' }).click();
 }
 
@@ -24,8 +26,8 @@ async function copyCode(page: Page): Promise<string> {
 }
 
 async function logFix(page: Page, intervalIndex: number, lat: number): Promise<void> {
-  const fix = { lat, timestampMillis: START_MILLIS + intervalIndex * INTERVAL_MILLIS };
-  await page.evaluate(values => window.preview!.phone.emitFix(values), fix);
+  await page.clock.setSystemTime(START_MILLIS + (intervalIndex + 1) * INTERVAL_MILLIS);
+  await page.evaluate(values => window.preview!.phone.emitFix(values), { lat });
 }
 
 async function viewCode(page: Page, code: string): Promise<void> {

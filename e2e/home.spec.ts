@@ -12,7 +12,20 @@ async function getCenter(locator: Locator): Promise<[number, number]> {
   return [box.x + box.width / 2, box.y + box.height / 2];
 }
 
+/** The grid ignores touches during its first frames, until it has positioned its cells absolutely. */
+function isPositioned(tile: Element): boolean {
+  let cell: Element | null = tile;
+  while (cell && cell.clientWidth < 2 * tile.clientWidth) {
+    if (getComputedStyle(cell).position === 'absolute') {
+      return true;
+    }
+    cell = cell.parentElement;
+  }
+  return false;
+}
+
 async function dragTile(page: Page, source: Locator, target: Locator): Promise<void> {
+  await expect.poll(() => source.evaluate(isPositioned)).toBe(true);
   await source.hover();
   const targetCenter = await getCenter(target);
   await page.mouse.down();
@@ -35,6 +48,7 @@ test('a dragged tile keeps its new index after a reload', async ({ page }) => {
   await page.getByRole('button', { name: 'Edit tools' }).click();
 
   await dragTile(page, page.getByLabel(/, 1 of \d+$/), page.getByLabel(/, 3 of \d+$/));
+  await expect(page.getByLabel(/^Speedometer, 3 of/)).toBeVisible();
   await page.getByRole('button', { name: 'Done' }).click();
   await expect.poll(() => listTileIds(page)).toEqual(expectedIds);
   await page.reload();
