@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useLocation } from '../../../core/location/useLocation';
 import { useFormatter } from '../../../core/runtime/useFormatter';
@@ -10,6 +11,9 @@ import type { IconName } from '../../../shared/types/icon';
 import { computeDistanceM } from '../../../shared/utils/geodesy';
 import { selectLiveFix } from '../../../store/locationStore';
 import type { Destination } from '../store';
+
+/** With larger system text, one line would cut off what tells two results apart. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.15;
 
 type Props = {
   destination: Destination;
@@ -27,6 +31,7 @@ export function DestinationRow({ destination, badge, tint, hasDivider, onPress }
     const fix = selectLiveFix(state);
     return fix && formatDistance(computeDistanceM(fix, destination));
   });
+  const { fontScale } = useWindowDimensions();
   const { name, address } = destination;
   return (
     <ListRow
@@ -54,6 +59,7 @@ export function DestinationRow({ destination, badge, tint, hasDivider, onPress }
         )
       }
       hasDivider={hasDivider}
+      isMultiline={fontScale > MAX_SINGLE_LINE_FONT_SCALE}
       onPress={() => onPress(destination)}
     />
   );
