@@ -17,6 +17,8 @@ const MGRS_PATTERN =
 
 const BAND_LETTERS = 'CDEFGHJKLMNPQRSTUVWX';
 const BAND_TOLERANCE_DEG = 0.05;
+/** MGRS row letters repeat at this distance. */
+const ROW_REPETITION_M = 2_000_000;
 
 function isInBand({ lat }: LatLon, band: string): boolean {
   const southDeg = BAND_LETTERS.indexOf(band) * 8 - 80;
@@ -74,8 +76,12 @@ export function parseMgrs(text: string): LatLon | null {
   const squareSizeM = 10 ** (5 - precision);
   const eastingM = (Number(digits.slice(0, precision)) + 0.5) * squareSizeM;
   const northingM = (Number(digits.slice(precision)) + 0.5) * squareSizeM;
-  const position = convertToPosition(() =>
-    new Mgrs(Number(zone), band, column, row, eastingM, northingM).toUtm(),
+  // At the southern edge of some bands, geodesy chooses the repetition of the row north of the right one.
+  const candidates = [0, -ROW_REPETITION_M].map(offsetM =>
+    convertToPosition(() => {
+      const utm = new Mgrs(Number(zone), band, column, row, eastingM, northingM).toUtm();
+      return new Utm(utm.zone, utm.hemisphere, utm.easting, utm.northing + offsetM);
+    }),
   );
-  return position && isInBand(position, band) ? position : null;
+  return candidates.find(position => position && isInBand(position, band)) ?? null;
 }
